@@ -1,0 +1,52 @@
+import type { Entry, Version } from '@/lib/entry';
+import type { Body, FileSlice, SendOptions } from '@/lib/net/types';
+
+/** `end` is exclusive. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/**
+ * What the device really sent, which may differ from what was asked: a shorter range, or, from a server that
+ * ignores Range, the whole file. `version.sizeBytes` is the file's total length, where the reply states it.
+ */
+export interface ReadReply {
+  start: number;
+  /** Null where the whole file comes with no stated length. */
+  end: number | null;
+  version: Version;
+  body: Body;
+}
+
+export interface Capacity {
+  capacityBytes: number | null;
+  freeBytes: number | null;
+}
+
+export interface WriteOptions extends SendOptions {
+  /** Sends the slice as a ranged PUT at this offset. Some servers destroy the file instead: probe first. */
+  at?: { offset: number; totalBytes: number };
+}
+
+/**
+ * One user's view of one device. Paths are decoded, as in `Place`.
+ * Beyond a connection's errors, calls throw `login-refused`, `forbidden`, `not-found`, `exists`, `device-full`,
+ * `not-webdav` and `device-error`.
+ */
+export interface DeviceClient {
+  /** In the device's order, without the folder itself and without vendors' housekeeping folders. */
+  list(path: string, signal?: AbortSignal): Promise<Entry[]>;
+  stat(path: string, signal?: AbortSignal): Promise<Entry>;
+  /** The body may stall for 3 s. A range past the file's end throws `changed`. */
+  read(path: string, range: ByteRange, signal?: AbortSignal): Promise<ReadReply>;
+  /** A bare PUT, which replaces what is there. */
+  write(path: string, source: FileSlice | Uint8Array, options?: WriteOptions): Promise<void>;
+  /** Throws `exists` where the server says that the name is taken. */
+  mkdir(path: string): Promise<void>;
+  /** Never overwrites: throws `exists`. */
+  rename(from: string, to: string, isFolder: boolean): Promise<void>;
+  delete(path: string, isFolder: boolean): Promise<void>;
+  capacity(path?: string): Promise<Capacity>;
+  keepWarm(count: number): () => void;
+}

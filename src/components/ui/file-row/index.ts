@@ -1,0 +1,2 @@
+export { FileRow } from './file-row';
+export { KindIcon } from './kind-icon';

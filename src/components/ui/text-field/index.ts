@@ -1,0 +1,1 @@
+export { TextField, type TextFieldRef } from './text-field';

@@ -54,6 +54,8 @@ export interface Device extends Capacity {
   passwordRefused: boolean;
   /** An address presented another certificate, and no trusted route is left. */
   notSecure: boolean;
+  /** The last attempt failed for want of the local-network permission, which only system settings can grant. */
+  localNetworkDenied: boolean;
   reachability: Reachability | 'checking';
   lastSeenAt: number | null;
 }

@@ -98,11 +98,13 @@ export async function startPass(options: PassOptions): Promise<Pass> {
         original: { assetId: asset.id, hash, path: source, modifiedAt: facts.modifiedAt },
       });
     }
-    if (signal.aborted) return false;
     ledger.noteHashes(
       asset,
       uploads.map(({ original }) => original.hash),
     );
+    // After a kill, an upload without its asset's hashes would be withdrawn and started over.
+    await ledger.flush();
+    if (signal.aborted) return false;
     transfers.backups.add(uploads.filter(({ original }) => !isCovered(original.hash)));
     return true;
   }

@@ -97,6 +97,8 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
 
   async function run(job: Job, signal: AbortSignal): Promise<void> {
     const disturbancesBefore = disturbances;
+    // Lets `launch` finish first: the job's first steps may cause another review.
+    await Promise.resolve();
     try {
       await perform(job, attemptOf(job, signal));
       // Also where a cancel came too late: the file is in place.

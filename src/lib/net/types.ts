@@ -1,4 +1,6 @@
-import type { Trust } from '@/platform/types';
+import type { Platform, Trust } from '@/platform/types';
+
+export type NetPlatform = Pick<Platform, 'sockets' | 'files' | 'sleep'>;
 
 /** An HTTPS address. `basePath` is percent-encoded and ends with a slash. */
 export interface Address {
@@ -71,7 +73,7 @@ export interface ConnectionOptions {
   routes: Route[];
   /** The value of the Authorization header. */
   authorization?: string;
-  /** 2 s unless given. */
+  /** Unless given, 2 s for the local route and 6 s for the remote one. */
   connectTimeoutMs?: number;
   onReachability?(reachability: Reachability): void;
   /** A route that allows system trust met a trusted successor of its pinned certificate. */
@@ -80,9 +82,12 @@ export interface ConnectionOptions {
 
 /** HTTP/1.1 over pinned sockets, with route choice and a keep-alive pool. */
 export interface Connection {
-  /** Throws `not-secure`, `unreachable`, `local-network-denied`, `plain-http`, `malformed`, `too-large` or `cancelled`. */
+  /**
+   * Throws `not-secure`, `unreachable`, `interrupted`, `local-network-denied`, `plain-http`, `malformed`, `too-large`
+   * or `cancelled`.
+   */
   request(request: HttpRequest): Promise<HttpReply>;
-  /** Finds a route without sending a request. Throws as `request` does. */
+  /** Connects afresh, in order of preference, without sending a request. Throws as `request` does. */
   reach(): Promise<RouteName>;
   /** Keeps `count` connections open, busy ones included, and replaces lost ones, until the result is called. */
   keepWarm(count: number): () => void;

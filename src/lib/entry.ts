@@ -35,7 +35,8 @@ export interface FileType {
 
 export const FOLDER_TYPE: FileType = { kind: 'folder', mime: 'inode/directory' };
 
-const DOCUMENT_MIME = /^text\/|pdf$|msword|ms-(excel|powerpoint|word)|officedocument|opendocument|vnd\.apple\.(pages|numbers|keynote)|rtf$|epub/;
+const DOCUMENT_MIME =
+  /^text\/|pdf$|msword|ms-(excel|powerpoint|word)|officedocument|opendocument|vnd\.apple\.(pages|numbers|keynote)|rtf$|epub/;
 const PLAYLIST_MIME = /mpegurl|scpls/;
 const typesByExtension = new Map<string, FileType>();
 
@@ -99,9 +100,14 @@ export function sameLogin(a: Login, b: Login): boolean {
 export function sameVersion(a: Version, b: Version): boolean {
   return (
     a.modifiedAt === b.modifiedAt &&
-    a.sizeBytes === b.sizeBytes &&
+    (a.sizeBytes === null || b.sizeBytes === null || a.sizeBytes === b.sizeBytes) &&
     (a.etag === null || b.etag === null || a.etag === b.etag)
   );
+}
+
+/** With neither a date nor an ETag, nothing tells one version from the next. */
+export function isVersioned(version: Version): boolean {
+  return version.modifiedAt !== null || version.etag !== null;
 }
 
 export function isStreamed(entry: Pick<Entry, 'kind'>): boolean {

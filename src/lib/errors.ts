@@ -51,6 +51,11 @@ export function isOutOfReach(error: unknown): error is AppError {
   return hasCode(error, 'unreachable', 'interrupted', 'local-network-denied');
 }
 
+/** The device no longer offers this version of a file. */
+export function isWithdrawn(error: unknown): error is AppError {
+  return hasCode(error, 'changed', 'not-found', 'forbidden');
+}
+
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (isIoError(error, 'disk-full')) return new AppError('phone-full');

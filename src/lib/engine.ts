@@ -53,9 +53,9 @@ export async function startEngine(platform: Platform): Promise<Engine> {
     openDevices({ platform, onUnlink }),
   ]);
   const content = await openContent({ platform, settings, devices, offline, traffic, onStale: refreshParent });
-  const [listings, media, transfers] = await Promise.all([
-    openListings({ platform, devices, traffic, events: content }),
-    openMedia({ platform, devices, traffic, thumbnails: content.thumbnails }),
+  const listings = await openListings({ platform, devices, traffic, events: content });
+  const [media, transfers] = await Promise.all([
+    openMedia({ platform, devices, traffic, listings, thumbnails: content.thumbnails }),
     openTransfers({ platform, devices, traffic, content, offline, onUploaded: refreshParent }),
   ]);
   const [backup, inbox] = await Promise.all([

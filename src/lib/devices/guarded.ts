@@ -1,6 +1,7 @@
+import { AppError } from '@/lib/errors';
 import type { Connection, HttpReply, HttpRequest, RouteName } from '@/lib/net/types';
 
-export interface Guard {
+interface Guard {
   /** Why nothing may be sent now, or null. */
   refusal(): Error | null;
   connect(): Connection;
@@ -16,6 +17,7 @@ interface WarmHold {
 export class GuardedConnection implements Connection {
   private current: Connection | null = null;
   private readonly holds = new Set<WarmHold>();
+  private closed = false;
 
   constructor(private readonly guard: Guard) {}
 
@@ -45,15 +47,18 @@ export class GuardedConnection implements Connection {
   /** Goes on with a new connection. What was using the old one is interrupted, and so may try again. */
   reconnect(): void {
     this.cool();
-    this.current?.reset();
-    this.close();
+    this.current?.close();
+    this.current = null;
     for (const hold of this.holds) this.warm(hold);
   }
 
   close(): void {
-    this.cool();
-    this.current?.close();
-    this.current = null;
+    this.closed = true;
+    this.reconnect();
+  }
+
+  private refusal(): Error | null {
+    return this.guard.refusal() ?? (this.closed ? new AppError('interrupted') : null);
   }
 
   private connection(): Connection {
@@ -62,7 +67,7 @@ export class GuardedConnection implements Connection {
   }
 
   private async use<T>(work: (connection: Connection) => Promise<T>): Promise<T> {
-    const refusal = this.guard.refusal();
+    const refusal = this.refusal();
     if (refusal) throw refusal;
     const connection = this.connection();
     try {
@@ -74,7 +79,7 @@ export class GuardedConnection implements Connection {
   }
 
   private warm(hold: WarmHold): void {
-    if (!this.guard.refusal()) hold.release = this.connection().keepWarm(hold.count);
+    if (!this.refusal()) hold.release = this.connection().keepWarm(hold.count);
   }
 
   private cool(): void {

@@ -113,7 +113,7 @@ export class Links {
     try {
       this.noteReach(deviceId, await this.reach(this.registry.get(deviceId)));
     } catch (error) {
-      if (hasCode(error, 'cancelled')) return;
+      if (hasCode(error, 'cancelled', 'interrupted')) return;
       this.registry.note(deviceId, { reachability: 'offline' });
       this.noteFailure(deviceId, error);
     }
@@ -121,9 +121,12 @@ export class Links {
 
   onNetworkChange(online: boolean): void {
     this.online = online;
-    for (const link of this.links.values()) {
-      link.files.reset();
-      link.media.reset();
+    for (const { files, media } of this.links.values()) {
+      for (const connection of [files, media]) {
+        // A reset would repeat what is under way, which is pointless without a network.
+        if (online) connection.reset();
+        else connection.reconnect();
+      }
     }
   }
 

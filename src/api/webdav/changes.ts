@@ -1,5 +1,6 @@
 import { childOf, parentOf } from '@/lib/entry';
 import { AppError, hasCode } from '@/lib/errors';
+import { SCRATCH_PREFIX } from '@/lib/files/names';
 import { authorityOf } from '@/lib/net/address';
 import { NO_BYTES } from '@/lib/net/bytes';
 import type { Address, HttpReply, HttpRequest } from '@/lib/net/types';
@@ -10,7 +11,7 @@ import type { DeviceClient } from './types';
 
 /** Deleting a tree, or flushing a large upload to disk, can take a device minutes. */
 const CHANGE_TIMEOUT_MS = 120_000;
-const SPACE_PROBE_NAME = '.homeshelf-space-probe';
+const SPACE_PROBE_NAME = `${SCRATCH_PREFIX}space-probe`;
 
 /** What comes before the path in a Destination. Behind a TLS proxy, Apache needs the second and nginx the third. */
 const DESTINATION_ORIGINS: ((address: Address) => string)[] = [

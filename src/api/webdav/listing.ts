@@ -1,5 +1,6 @@
 import { FOLDER_TYPE, nameOf, typeOfFile, type Entry, type Place } from '@/lib/entry';
 import { AppError } from '@/lib/errors';
+import { SCRATCH_PREFIX } from '@/lib/files/names';
 import { pathOfUrl } from '@/lib/net/address';
 import { percentDecode } from '@/lib/net/percent';
 import type { HttpReply } from '@/lib/net/types';
@@ -83,7 +84,7 @@ class ListingBuilder {
       const { name } = entry;
       if (isSelfReference(entry) || name === '..' || name.includes('/') || this.failures.get(entry) === 404)
         return false;
-      if (entry.kind === 'folder' && HOUSEKEEPING.has(name)) return false;
+      if (entry.kind === 'folder' ? HOUSEKEEPING.has(name) : name.startsWith(SCRATCH_PREFIX)) return false;
       return seen.size < seen.add(name).size;
     });
   }
@@ -98,7 +99,9 @@ class ListingBuilder {
 
   /** The listed folder's path as the device has it. A proxy in front may have added or removed a prefix. */
   private ownPath(): string {
-    if (this.byParent.has(this.asked)) return this.asked;
+    const members = this.byParent.get(this.asked);
+    // At the root, a lone folder with members of its own is the root itself, under a prefix.
+    if (members && !(this.asked === '' && members.length === 1 && this.byParent.size > 1)) return this.asked;
     let top: [string, Entry[]] | undefined;
     for (const group of this.byParent) if (!top || group[0].length < top[0].length) top = group;
     if (!top) throw aboutOthers();

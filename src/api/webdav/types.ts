@@ -35,7 +35,7 @@ export interface WriteOptions extends SendOptions {
  * `not-webdav` and `device-error`.
  */
 export interface DeviceClient {
-  /** In the device's order, without the folder itself and without vendors' housekeeping folders. */
+  /** In the device's order, without the folder itself, vendors' housekeeping folders and staged uploads. */
   list(path: string, signal?: AbortSignal): Promise<Entry[]>;
   stat(path: string, signal?: AbortSignal): Promise<Entry>;
   /** The body may stall for 3 s. A range past the file's end throws `changed`. */

@@ -1,7 +1,7 @@
 import { AppError, hasCode, type ErrorCode } from '@/lib/errors';
 
 /** Failures that another route may not have. Where all fail, the first of these that occurred is reported. */
-const ROUTE_FAILURES: ErrorCode[] = ['not-secure', 'local-network-denied', 'unreachable', 'interrupted', 'plain-http'];
+const ROUTE_FAILURES: ErrorCode[] = ['not-secure', 'local-network-denied', 'unreachable', 'plain-http', 'interrupted'];
 
 export interface Turn {
   /** Aborts once the race is decided otherwise. */

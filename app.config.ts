@@ -28,19 +28,20 @@ export default (): ExpoConfig => ({
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_GROUND },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#d97d2f' },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_EXTERNAL_STORAGE'],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { typedRoutes: true },
   extra: { accountService: accountService() },
   plugins: [
     'expo-router',
+    './modules/pinned-socket/app.plugin.js',
     [
       'expo-splash-screen',
       {
         image: './assets/splash.png',
-        imageWidth: 160,
+        imageWidth: 96,
         backgroundColor: LIGHT_GROUND,
         dark: { backgroundColor: DARK_GROUND },
       },

@@ -1,0 +1,14 @@
+import { AppState, Linking } from 'react-native';
+
+import type { Lifecycle } from '@/platform/types';
+
+export const lifecycle: Lifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener('foreground');
+      if (state === 'background') listener('background');
+    });
+    return () => subscription.remove();
+  },
+  openSystemSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,7 @@
+package expo.modules.kotlin.exception
+
+class CodedException(
+    val code: String?,
+    message: String?,
+    cause: Throwable?,
+) : Exception(message, cause)

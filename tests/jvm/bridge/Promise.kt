@@ -1,0 +1,7 @@
+package expo.modules.kotlin
+
+fun interface Promise {
+    fun resolve(value: Any?)
+
+    fun resolve() = resolve(null)
+}

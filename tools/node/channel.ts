@@ -35,11 +35,11 @@ export class Channel {
     });
   }
 
-  /** Hands `consume` what has arrived, and returns its length: 0 at the end. If `consume` throws, the bytes stay. */
-  async take(maxBytes: number, timeoutMs: number, consume: (chunks: Buffer[]) => void): Promise<number> {
+  /** What has arrived, up to `maxBytes`. Nothing at the end of the stream. */
+  async take(maxBytes: number, timeoutMs: number): Promise<Buffer[]> {
     while (this.waitingBytes === 0) {
       if (this.failure) throw this.failure;
-      if (this.ended) return 0;
+      if (this.ended) return [];
       await this.block(timeoutMs, (settle) => (this.reader = settle));
     }
     const taken: Buffer[] = [];
@@ -51,11 +51,10 @@ export class Channel {
       if (share < chunk.length) left.push(chunk.subarray(share));
       count += share;
     }
-    consume(taken);
     this.chunks = left;
     this.waitingBytes -= count;
     if (this.waitingBytes < INBOX_BYTES) this.socket.resume();
-    return count;
+    return taken;
   }
 
   /** Resolves once the system has taken the bytes. */

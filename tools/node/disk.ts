@@ -26,10 +26,10 @@ export function openHolding(path: string, size: number, flags: number = constant
 }
 
 /**
- * Writes in place: creates at offset 0, never truncates, never leaves a hole.
+ * Writes in place: creates at offset 0, never truncates, never leaves a hole. Returns the count.
  * It is synchronous because a write to the page cache costs less than a trip through the thread pool.
  */
-export function writeAt(conditions: Conditions, path: string, offset: number, chunks: Uint8Array[]): void {
+export function writeAt(conditions: Conditions, path: string, offset: number, chunks: Uint8Array[]): number {
   const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   const file = openHolding(path, offset, constants.O_WRONLY | (offset === 0 ? constants.O_CREAT : 0));
   try {
@@ -39,6 +39,7 @@ export function writeAt(conditions: Conditions, path: string, offset: number, ch
     while (written < length) {
       written += writeSync(file, Buffer.concat(chunks), written, length - written, offset + written);
     }
+    return length;
   } finally {
     closeSync(file);
   }

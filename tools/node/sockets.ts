@@ -104,9 +104,8 @@ export function createNodeSockets({ systemCa, conditions = new Conditions() }: S
     },
 
     async read(handle, maxBytes, timeoutMs) {
-      let bytes = new Uint8Array(0);
       // Copied, so that callers get a plain array of their own, as on a phone.
-      await channelOf(handle).take(maxBytes, timeoutMs, (chunks) => (bytes = new Uint8Array(Buffer.concat(chunks))));
+      const bytes = new Uint8Array(Buffer.concat(await channelOf(handle).take(maxBytes, timeoutMs)));
       counters.scriptBytes += bytes.length;
       return bytes;
     },
@@ -121,9 +120,9 @@ export function createNodeSockets({ systemCa, conditions = new Conditions() }: S
 
     async readToFile(handle, path, offset, length, timeoutMs) {
       try {
-        const count = await channelOf(handle).take(length, timeoutMs, (chunks) =>
-          writeAt(conditions, path, offset, chunks),
-        );
+        const chunks = await channelOf(handle).take(length, timeoutMs);
+        // As on a phone, bytes that cannot be written are lost.
+        const count = chunks.length > 0 ? writeAt(conditions, path, offset, chunks) : 0;
         counters.nativeBytes += count;
         return count;
       } catch (error) {

@@ -1,4 +1,4 @@
-import { sameVersion } from '@/lib/entry';
+import { isVersioned, sameVersion } from '@/lib/entry';
 import { AppError, hasCode, throwIfCancelled, toAppError } from '@/lib/errors';
 import { copyLatest } from '@/lib/files/remote';
 
@@ -9,7 +9,7 @@ export async function download(services: Services, job: DownloadJob, attempt: At
   const { files } = platform;
   const partial = ownFileOf(platform, job);
 
-  if (job.entry.modifiedAt === null && job.entry.etag === null) {
+  if (!isVersioned(job.entry)) {
     // Nothing would show that the bytes at hand belong to the file as it is now.
     await files.remove(partial);
   } else {

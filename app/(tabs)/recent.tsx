@@ -1,0 +1,1 @@
+export { RecentList as default } from '@/components/recent';

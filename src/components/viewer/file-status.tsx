@@ -38,7 +38,7 @@ export function Failed({
 }): ReactElement {
   const retry = { label: 'Try again', onPress: onRetry };
   const wayOn = wayOnFrom(problem, entry);
-  const icon = isOutOfReach(problem) || problem.code === 'not-cached' ? 'no-network' : 'alert';
+  const icon = problem.code === 'not-cached' || isOutOfReach(problem) ? 'no-network' : 'alert';
   return (
     <Notice tone="error" icon={icon} title={problem.message} action={wayOn ?? retry} secondaryAction={wayOn && retry} />
   );

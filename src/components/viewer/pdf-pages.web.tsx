@@ -3,18 +3,25 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type UI
 
 import type { PdfPagesProps } from './pdf-props';
 
+/** The preview's host serves the package as installed, so none of it is bundled. */
+const PDFJS = '/_preview/pdfjs/';
 const GAP = 10;
 const MAX_WIDTH = 900;
 /** Pages further than this from the one in view give up their canvas. */
 const DRAWN_AROUND = 3;
 
 async function loadPdf(url: string): Promise<{ pdf: PDFDocumentProxy; aspect: number }> {
-  // Once its worker module is loaded, pdf.js runs it in the page, so no worker file has to be served.
-  const [{ getDocument }] = await Promise.all([
-    import('pdfjs-dist/legacy/build/pdf.min.mjs'),
-    import('pdfjs-dist/legacy/build/pdf.worker.min.mjs'),
-  ]);
-  const pdf = await getDocument({ url, isEvalSupported: false }).promise;
+  const library = `${PDFJS}legacy/build/pdf.min.mjs`;
+  const { getDocument, GlobalWorkerOptions } = (await import(
+    /* @metro-ignore */ library
+  )) as typeof import('pdfjs-dist');
+  GlobalWorkerOptions.workerSrc = `${PDFJS}legacy/build/pdf.worker.min.mjs`;
+  const resources = {
+    standardFontDataUrl: `${PDFJS}standard_fonts/`,
+    cMapUrl: `${PDFJS}cmaps/`,
+    wasmUrl: `${PDFJS}wasm/`,
+  };
+  const pdf = await getDocument({ url, isEvalSupported: false, ...resources }).promise;
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
   return { pdf, aspect: width / height };
 }

@@ -112,7 +112,11 @@ export class Registry {
     this.publish();
     try {
       await erase();
-      await this.change({ records: this.stored.records.filter((record) => record.id !== id) });
+      const { records, activeId } = this.stored;
+      await this.change({
+        records: records.filter((record) => record.id !== id),
+        activeId: activeId === id ? null : activeId,
+      });
     } finally {
       this.leaving.delete(id);
       this.publish();

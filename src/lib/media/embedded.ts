@@ -17,13 +17,10 @@ async function readHead(client: DeviceClient, entry: Entry): Promise<Uint8Array>
   while (filled < head.length) {
     const { start, version, body } = await client.read(entry.path, { start: filled, end: head.length });
     try {
-      const stated = {
-        sizeBytes: entry.sizeBytes === null ? null : (version.sizeBytes ?? entry.sizeBytes),
-        modifiedAt: entry.modifiedAt,
-        etag: version.etag,
-      };
-      if (!sameVersion(entry, stated)) throw new AppError('changed');
-      if (start > filled) throw new AppError('malformed');
+      // Some servers name a version one way in listings and another way in replies, so the listing's word decides.
+      if (!sameVersion(entry, version) && !sameVersion(entry, await client.stat(entry.path))) {
+        throw new AppError('changed');
+      }
       let at = start;
       while (at < head.length) {
         const bytes = await body.read(head.length - at);

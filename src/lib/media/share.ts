@@ -140,7 +140,11 @@ export class Share {
 
   private async walk(): Promise<Found | null> {
     const directory = await this.context.directoryOf(this.place);
-    const container = await findContainer(directory, this.place.path, () => this.currentSiblings());
+    const container = await findContainer(directory, this.place.path, async (path) =>
+      path === this.place.path
+        ? this.currentSiblings()
+        : new Siblings(await entriesOf(this.context.listings, { ...this.place, path })),
+    );
     return container && { directory, container };
   }
 

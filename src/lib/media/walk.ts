@@ -47,15 +47,19 @@ async function descend(directory: ContentDirectory, top: MediaItem[], names: str
 export async function findContainer(
   directory: ContentDirectory,
   path: string,
-  siblings: () => Promise<Siblings>,
+  contentsOf: (folder: string) => Promise<Siblings>,
 ): Promise<Container | null> {
   const names = path.split('/').filter((name) => name !== '');
   const top = names.length === 0 ? [] : await foldersIn(directory, FOLDER_VIEW_ID, ({ title }) => title === names[0]);
   for (let dropped = 0; dropped <= names.length; dropped++) {
     const container = await descend(directory, top, names.slice(dropped));
     if (!container) continue;
+    if (dropped === 0) return container;
     const { items } = container.firstPage;
-    if (dropped === 0 || (items.length === 0 ? dropped < names.length : (await siblings()).holdsMostOf(items))) {
+    const holds = async (folder: string): Promise<boolean> => (await contentsOf(folder)).holdsMostOf(items);
+    const isTopLevel = dropped === names.length;
+    // A folder of backups may have the same subfolders as the root, whose shares the top level then stands for.
+    if (isTopLevel ? !(await holds('/')) && (await holds(path)) : items.length === 0 || (await holds(path))) {
       return container;
     }
   }

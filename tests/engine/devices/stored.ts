@@ -1,0 +1,4 @@
+/** Everything in the key-value store. */
+export async function storedText({ keyValues }) {
+  return (await keyValues.getMany(await keyValues.keys())).join('\n');
+}

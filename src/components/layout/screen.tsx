@@ -21,8 +21,15 @@ export function Screen({ wide, children }: ScreenProps): ReactElement {
   );
 }
 
+interface FormBodyProps {
+  centred?: boolean;
+  /** Stays in view below the fields. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** A scrolling column of fields, directly within `Screen`, that stays above the keyboard. */
-export function FormBody({ centred, children }: { centred?: boolean; children: ReactNode }): ReactElement {
+export function FormBody({ centred, footer, children }: FormBodyProps): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useSafeAreaInsets().top} className="flex-1">
       <ScrollView
@@ -31,6 +38,16 @@ export function FormBody({ centred, children }: { centred?: boolean; children: R
       >
         <View className="w-full max-w-md gap-4">{children}</View>
       </ScrollView>
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
     </KeyboardAvoidingView>
+  );
+}
+
+/** Holds a screen's main action at its foot. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="items-center border-t border-border px-5 py-3">
+      <View className="w-full max-w-md gap-3">{children}</View>
+    </View>
   );
 }

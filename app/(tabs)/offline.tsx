@@ -1,0 +1,1 @@
+export { OfflineLibrary as default } from '@/components/offline/offline-library';

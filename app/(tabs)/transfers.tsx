@@ -1,0 +1,1 @@
+export { TransferList as default } from '@/components/transfers/transfer-list';

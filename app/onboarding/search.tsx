@@ -1,0 +1,1 @@
+export { LocalSearch as default } from '@/components/onboarding/local-search';

@@ -1,0 +1,1 @@
+export { BackupFolder as default } from '@/components/backup/backup-folder';

@@ -1,0 +1,1 @@
+export { ManageDevices as default } from '@/components/devices/manage-devices';

@@ -1,0 +1,1 @@
+export { ShareIn as default } from '@/components/share-in/share-in';

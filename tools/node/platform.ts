@@ -30,7 +30,7 @@ export function createNodePlatform(options: NodePlatformOptions): NodePlatform {
   const dir = resolve(options.dir);
   const phone = options.phone ?? new Phone(join(dir, 'other-apps'));
   const ending = new AbortController();
-  const timers = new Set<NodeJS.Timeout>();
+  const timers = new Set<ReturnType<typeof setTimeout>>();
   const underWay = new Set<Promise<unknown>>();
 
   /** Makes a service's asynchronous calls end with this run. */

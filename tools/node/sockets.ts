@@ -27,7 +27,7 @@ export interface SocketOptions {
 }
 
 function handshake(socket: TLSSocket, timeoutMs: number): Promise<void> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   return new Promise<void>((resolve, reject) => {
     let reached = false;
     if (timeoutMs > 0) timer = setTimeout(() => socket.destroy(new IoError('timeout')), timeoutMs);

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { NameSheet } from '@/components/browser/name-sheet';
 import { FailureBanner } from '@/components/layout/failure-banner';
 import { ActionBar } from '@/components/layout/screen';
 import { SettingRow } from '@/components/settings/rows';
@@ -134,7 +135,14 @@ export function FolderPicker({ start, confirmLabel, onPick }: FolderPickerProps)
           ))}
         </Sheet>
       )}
-      {/*NEWFOLDER*/}
+      {sheet === 'new-folder' && (
+        <NameSheet
+          title="New folder"
+          submitLabel="Create"
+          onSubmit={(name) => getEngine().fileActions.createFolder(place, name)}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </View>
   );
 }

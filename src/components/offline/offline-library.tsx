@@ -52,7 +52,7 @@ export function OfflineLibrary(): ReactElement {
         {any && <Button variant="ghost" size="sm" label="Remove all" onPress={() => setRemoving(entries)} />}
       </TabHeading>
       {any ? (
-        <GroupedList
+        <GroupedList<Entry>
           groups={groups}
           keyOf={placeKey}
           renderRow={(entry, group) => (

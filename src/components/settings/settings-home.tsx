@@ -31,7 +31,7 @@ export function SettingsHome(): ReactElement {
           footnote="What you view is kept here, so it reopens at once and without a network. The oldest goes first. Offline items do not count."
         >
           <CacheUsageChart limit={cacheLimitBytes} />
-          <ChoiceRow
+          <ChoiceRow<number>
             label="Cache limit"
             value={cacheLimitBytes}
             choices={CACHE_LIMIT_CHOICES}

@@ -15,6 +15,7 @@ export class Cache {
   counted: Promise<void> = Promise.resolve();
   private readonly holds = new Map<Item, number>();
   private readonly spanLists = new WeakMap<Item, Span[]>();
+  private readonly releasedAt = new WeakMap<Item, number>();
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -50,6 +51,11 @@ export class Cache {
     return this.holds.has(item);
   }
 
+  /** Whether its files may have changed since that tick of the ledger. */
+  wasHeldSince(item: Item, tick: number): boolean {
+    return this.holds.has(item) || (this.releasedAt.get(item) ?? 0) > tick;
+  }
+
   /** Every item that may have files: those in the index, and dropped ones that are still open. */
   liveItems(): Item[] {
     return this.ledger.all().concat(Array.from(this.holds.keys()).filter((item) => !this.ledger.has(item)));
@@ -70,6 +76,7 @@ export class Cache {
     if (count > 0) this.holds.set(item, count);
     else {
       this.holds.delete(item);
+      this.releasedAt.set(item, this.ledger.tick());
       if (!this.ledger.has(item) || (item.heldBytes === 0 && item.kind !== 'thumbnail')) void this.drop(item);
       else this.settle(item);
     }

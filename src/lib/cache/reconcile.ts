@@ -33,7 +33,7 @@ async function reconcile(platform: Disk, cache: Cache): Promise<void> {
     const file = unclaimed.get(name);
     unclaimed.delete(name);
     const intact = isWhole(item) && (file?.sizeBytes ?? 0) === item.heldBytes;
-    if (intact || item.usedAt > startedAt || cache.isHeld(item) || !cache.ledger.has(item)) continue;
+    if (intact || cache.wasHeldSince(item, startedAt) || !cache.ledger.has(item)) continue;
     await reconcileItem(cache, item, file);
   }
   for (const name of unclaimed.keys()) await platform.files.remove(`${cache.folder}/${name}`);

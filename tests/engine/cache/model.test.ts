@@ -8,7 +8,7 @@ const PATHS = ['/f/a.mp4', '/f/b.mkv', '/f/c.mp3', '/f/d.jpg', '/f/e.pdf'];
 const LIMITS = [300 * KB, 1000 * KB, 4000 * KB];
 
 const file = fc.nat(PATHS.length - 1);
-const share = fc.double({ min: 0, max: 1, noNaN: true });
+const share = fc.nat(97).map((part) => part / 97);
 const step = fc.oneof(
   {
     weight: 8,

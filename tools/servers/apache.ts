@@ -67,10 +67,11 @@ ${extra.join('\n')}
 `;
 }
 
-export function startApache(options: ApacheOptions): Promise<WebdavServer> {
-  return serveSite(options, async (site) => {
+export async function startApache(options: ApacheOptions): Promise<WebdavServer & { mediaAddress: string }> {
+  const server = await serveSite(options, async (site) => {
     const file = site.write('apache.conf', configuration(site, options));
     [site.dir, options.root].forEach(handToApache);
     return startDaemon('apache2', ['-f', file, '-D', 'FOREGROUND'], site.port);
   });
+  return { ...server, mediaAddress: new URL('/dlna/', server.address).href };
 }

@@ -20,16 +20,16 @@ function directory(fields: Field[], nextOffset: number): Buffer {
 }
 
 /** Adds an EXIF segment that holds the thumbnail, as a camera does. */
-export function embedThumbnail(photo: Buffer, thumbnail: Buffer): Buffer {
+export function embedThumbnail(photo: Buffer, thumbnail: Buffer, orientation = 1): Buffer {
   const second = TIFF_HEADER.length + directoryBytes(1);
-  const upright: Field = [0x0112, SHORT, 1];
+  const rotation: Field = [0x0112, SHORT, orientation];
   const jpegCompression: Field = [0x0103, SHORT, 6];
   const offset: Field = [0x0201, LONG, second + directoryBytes(3)];
   const length: Field = [0x0202, LONG, thumbnail.length];
   const exif = Buffer.concat([
     Buffer.from('Exif\0\0'),
     TIFF_HEADER,
-    directory([upright], second),
+    directory([rotation], second),
     directory([jpegCompression, offset, length], 0),
     thumbnail,
   ]);

@@ -1,10 +1,12 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type UIEvent } from 'react';
 
+import { HOST_PATH } from '@/platform/web/protocol';
+
 import type { PdfPagesProps } from './pdf-props';
 
 /** The preview's host serves the package as installed, so none of it is bundled. */
-const PDFJS = '/_preview/pdfjs/';
+const PDFJS = `${HOST_PATH}/pdfjs/`;
 const GAP = 10;
 const MAX_WIDTH = 900;
 /** Pages further than this from the one in view give up their canvas. */

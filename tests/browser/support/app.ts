@@ -32,6 +32,16 @@ export interface App extends Demo {
   pageErrors: string[];
 }
 
+/** The music player's elements are never in the document, so they are noted as they start. */
+const NOTE_PLAYED_MEDIA = `{
+  window.playedMedia = new Set();
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    playedMedia.add(this);
+    return play.call(this);
+  };
+}`;
+
 let bundle: Promise<string> | undefined;
 
 export async function buildApp(): Promise<string> {
@@ -49,6 +59,7 @@ export async function startApp(options: AppOptions = {}): Promise<App> {
   // A phone lets an app start playback without a tap.
   const browser = await chromium.launch({ executablePath, args: ['--autoplay-policy=no-user-gesture-required'] });
   const context = await browser.newContext({ viewport, colorScheme, deviceScaleFactor: scale, hasTouch: true });
+  await context.addInitScript(NOTE_PLAYED_MEDIA);
   const page = await context.newPage();
   page.setDefaultTimeout(20_000);
   const pageErrors: string[] = [];

@@ -49,7 +49,8 @@ export class Delivery {
         throw error;
       },
     );
-    routes.answered(answer.pool, choice);
+    // One lost race is no reason to leave a route on which other replies are flowing.
+    if (answer.pool === choice.working || !choice.working?.isServing()) routes.answered(answer.pool, choice);
     return this.replyOf(answer);
   }
 

@@ -153,7 +153,8 @@ export class Pool {
     this.dialForWaiters();
   }
 
-  private isServing(): boolean {
+  /** Replies are flowing on this route right now. */
+  isServing(): boolean {
     return this.links.size > this.idle.length && Date.now() - this.heardAt < RECENTLY_MS;
   }
 

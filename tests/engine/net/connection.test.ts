@@ -175,6 +175,18 @@ describe('routes', () => {
     expect(reached).toEqual(['local', 'remote']);
   });
 
+  test('a route that is serving is kept when it loses one race', async () => {
+    const { client, reached } = connect([local, remote]);
+    const { body } = await client.read('/film.mp4', WHOLE);
+    device.set({ intercept: () => device.requests.length === 2 });
+    let listed = false;
+    const listing = listsFilm(client).finally(() => (listed = true));
+    await until(async () => (await body.read(1)) && listed);
+    await listing;
+    expect(remote.connections.total).toBe(1);
+    expect(reached).toEqual(['local']);
+  });
+
   test('a slow first reply is waited for, and a change is never sent twice', async () => {
     const { client, reached } = connect([local, remote]);
     device.set({ delayMs: 4000 });

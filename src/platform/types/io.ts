@@ -70,6 +70,7 @@ export interface Sockets {
    * Writes what has arrived, up to `length` bytes, at `offset`, and returns the count: 0 at the end of the stream.
    * It creates the file at offset 0 and never truncates. It never leaves a hole either: an offset past the file's
    * end fails with `file-missing`, so a file's length always tells which bytes it holds.
+   * Where the file cannot be written, the bytes are lost: close the connection.
    */
   readToFile(handle: Handle, path: string, offset: number, length: number, timeoutMs: number): Promise<number>;
   /** Sends exactly that range. A file too short for it fails with `file-missing` before anything is sent. */

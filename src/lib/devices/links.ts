@@ -5,7 +5,7 @@ import { GuardedConnection } from '@/lib/devices/guarded';
 import type { Registry } from '@/lib/devices/registry';
 import type { AddressRole, Device } from '@/lib/devices/types';
 import type { Login } from '@/lib/entry';
-import { AppError, hasCode, isOutOfReach } from '@/lib/errors';
+import { AppError, hasCode, isOutOfReach, toAppError } from '@/lib/errors';
 import { parseAddress } from '@/lib/net/address';
 import { basicAuthorization } from '@/lib/net/auth';
 import { createConnection } from '@/lib/net/connection';
@@ -45,6 +45,8 @@ function routesOf(device: Device, roles: AddressRole[]): Route[] {
 /** Holds the passwords and connections of all devices, and notes in the registry what the connections learn. */
 export class Links {
   private readonly links = new Map<string, Link>();
+  /** Each device's latest probe. An earlier one may have run on another network or address, so it is ignored. */
+  private readonly probes = new Map<string, Promise<Reachability | AppError>>();
   private closed = false;
 
   constructor(
@@ -110,13 +112,14 @@ export class Links {
 
   /** Learns a device's reachability. It sends no request, and never rejects. */
   async probe(deviceId: string): Promise<void> {
-    try {
-      this.noteReach(deviceId, await this.reach(this.registry.get(deviceId)));
-    } catch (error) {
-      if (hasCode(error, 'cancelled', 'interrupted')) return;
-      this.registry.note(deviceId, { reachability: 'offline' });
-      this.noteFailure(deviceId, error);
-    }
+    let probe = this.reach(deviceId).catch(toAppError);
+    this.probes.set(deviceId, probe);
+    let outcome = await probe;
+    while (probe !== this.probes.get(deviceId)) outcome = await (probe = this.probes.get(deviceId) ?? probe);
+    if (typeof outcome === 'string') return this.noteReach(deviceId, outcome);
+    if (hasCode(outcome, 'cancelled', 'interrupted')) return;
+    this.registry.note(deviceId, { reachability: 'offline' });
+    this.noteFailure(deviceId, outcome);
   }
 
   onNetworkChange(online: boolean): void {
@@ -135,8 +138,8 @@ export class Links {
     for (const deviceId of Array.from(this.links.keys())) this.disconnect(deviceId);
   }
 
-  private async reach(device: Device): Promise<Reachability> {
-    const { id: deviceId, user, passwordRefused, addresses } = device;
+  private async reach(deviceId: string): Promise<Reachability> {
+    const { user, passwordRefused, addresses } = this.registry.get(deviceId);
     if (!addresses.local?.trust && !addresses.remote?.trust) {
       const [first] = await presentedBy(this.platform, { local: addresses.local, remote: addresses.remote });
       return first?.role === 'local' ? 'local' : 'remote';

@@ -75,8 +75,8 @@ export class Folder {
       this.failures = 0;
       this.state.setState({ entries: this.distrusted() ? null : this.known, error: null });
     }
-    if (!this.liveFetch()) this.nextFetch();
-    this.state.setState({ refreshing: true });
+    if (!this.liveFetch()) this.revisit();
+    this.state.setState({ refreshing: this.liveFetch() !== undefined });
     let released = false;
     return () => {
       if (released) return;

@@ -1,4 +1,4 @@
-import ExifReader from 'exifreader';
+import { load as readExif } from 'exifreader';
 
 import type { DeviceClient } from '@/api/webdav/types';
 import { sameVersion, type Entry } from '@/lib/entry';
@@ -51,7 +51,7 @@ function withOrientation(jpeg: Uint8Array, orientation: number): Uint8Array {
 
 function thumbnailIn(head: Uint8Array): Uint8Array | null {
   try {
-    const { thumbnail, exif } = ExifReader.load(head.buffer as ArrayBuffer, {
+    const { thumbnail, exif } = readExif(head.buffer as ArrayBuffer, {
       expanded: true,
       includeTags: { exif: ['Orientation'], thumbnail: true },
     });

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ContentDirectory } from '@/api/dlna/client';
 import type { Entry, Place } from '@/lib/entry';
-import { hasCode, isOutOfReach } from '@/lib/errors';
+import { AppError, hasCode, isOutOfReach } from '@/lib/errors';
 import type { Listings } from '@/lib/listings/types';
 import type { SavedAnswers } from '@/lib/media/answers';
 import type { Container } from '@/lib/media/container';
@@ -32,15 +32,18 @@ async function entriesOf(listings: Listings, folder: Place): Promise<Entry[]> {
   const saved = await listings.saved(folder);
   if (saved) return saved;
   const { state, release } = listings.watch(folder);
-  await new Promise<void>((resolve) => {
-    const unsubscribe = state.subscribe(({ refreshing }) => {
-      if (refreshing) return;
-      unsubscribe();
-      resolve();
+  while (state.getState().refreshing) {
+    await new Promise<void>((resolve) => {
+      const unsubscribe = state.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
     });
-  });
+  }
   release();
-  return state.getState().entries ?? [];
+  const { entries, error } = state.getState();
+  if (!entries) throw error ?? new AppError('cancelled');
+  return entries;
 }
 
 /** One folder as the media server sees it. */

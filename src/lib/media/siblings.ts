@@ -5,13 +5,13 @@ export function sizeKey({ kind, sizeBytes }: { kind: Kind; sizeBytes: number | n
   return `${kind} ${sizeBytes}`;
 }
 
-export function sameTitle(a: string, b: string): boolean {
-  return a === b || a.trim().normalize('NFC') === b.trim().normalize('NFC');
+export function plainTitle(title: string): string {
+  return /[^ -~]/.test(title) ? title.trim().normalize('NFC') : title.trim();
 }
 
 /** Without tags, an item's title is its file's name, mostly without the extension. */
-function isTitleOf(title: string, { name }: Entry): boolean {
-  return sameTitle(title, name.slice(0, name.lastIndexOf('.'))) || sameTitle(title, name);
+function titlesOf({ name }: Entry): string[] {
+  return [plainTitle(name.slice(0, name.lastIndexOf('.'))), plainTitle(name)];
 }
 
 function isLikelyIndexed({ kind, mime }: Entry): boolean {
@@ -21,6 +21,8 @@ function isLikelyIndexed({ kind, mime }: Entry): boolean {
 /** A folder's files, as needed to join them to a media server's items. */
 export class Siblings {
   private readonly bySize = new Map<string, Entry[]>();
+  /** For each kind and size that has come up: how many of its files could have each title. */
+  private readonly titleCounts = new Map<string, Map<string, number>>();
   /** In the order that a media server most likely uses: by character code. */
   private readonly indexedNames: string[] = [];
 
@@ -51,9 +53,10 @@ export class Siblings {
     const files = this.bySize.get(sizeKey(entry)) ?? [];
     const isAlone = files.length === 1 && files[0]?.name === entry.name;
     if (isAlone && sameSize.length === 1) return sameSize[0] as Item;
-    const [item, rival] = sameSize.filter(({ title }) => isTitleOf(title, entry));
+    const titles = titlesOf(entry);
+    const [item, rival] = sameSize.filter(({ title }) => titles.includes(plainTitle(title)));
     if (!item || rival) return null;
-    return files.some((file) => file.name !== entry.name && isTitleOf(item.title, file)) ? null : item;
+    return (this.countTitles(sizeKey(entry)).get(plainTitle(item.title)) ?? 0) > 1 ? null : item;
   }
 
   /** Whether most of these items are in this folder. */
@@ -63,5 +66,16 @@ export class Siblings {
       item.kind === 'folder' ? folders.has(item.title) : this.bySize.has(sizeKey(item)),
     );
     return held.length * 2 > items.length;
+  }
+
+  private countTitles(key: string): Map<string, number> {
+    let counts = this.titleCounts.get(key);
+    if (!counts) {
+      counts = new Map();
+      for (const title of (this.bySize.get(key) ?? []).flatMap(titlesOf))
+        counts.set(title, (counts.get(title) ?? 0) + 1);
+      this.titleCounts.set(key, counts);
+    }
+    return counts;
   }
 }

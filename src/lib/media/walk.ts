@@ -1,7 +1,7 @@
 import type { ContentDirectory } from '@/api/dlna/client';
 import type { MediaItem } from '@/api/dlna/didl';
 import { BLOCK_ITEMS, Container } from '@/lib/media/container';
-import { sameTitle, type Siblings } from '@/lib/media/siblings';
+import { plainTitle, type Siblings } from '@/lib/media/siblings';
 
 /** minidlna's "Browse Folders". */
 const FOLDER_VIEW_ID = '64';
@@ -24,7 +24,9 @@ async function foldersIn(
 }
 
 function named(folders: MediaItem[], name: string): MediaItem | undefined {
-  return folders.find(({ title }) => title === name) ?? folders.find(({ title }) => sameTitle(title, name));
+  return (
+    folders.find(({ title }) => title === name) ?? folders.find(({ title }) => plainTitle(title) === plainTitle(name))
+  );
 }
 
 async function descend(directory: ContentDirectory, top: MediaItem[], names: string[]): Promise<Container | null> {

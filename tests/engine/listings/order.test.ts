@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fileEntry, FOLDER_TYPE } from '@/lib/entry';
 import { mergeListing } from '@/lib/listings/merge';

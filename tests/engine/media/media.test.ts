@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import ExifReader from 'exifreader';
+import { load as readExif } from 'exifreader';
 
 import { labelledPhoto, labelOf } from '../../../tools/servers/minidlna-photos';
 import { until } from '../../support/until';
@@ -95,7 +95,7 @@ describe('reading directly', () => {
   test("takes one small read, and keeps the photo's orientation", async () => {
     put('/Photos/a.jpg', 'a', { padding: 5_000_000, orientation: 6 });
     const jpeg = bytesAt(await thumbnail(await world.entry('/Photos/a.jpg')));
-    expect([labelOf(jpeg), ExifReader.load(jpeg).Orientation.value]).toEqual(['a', 6]);
+    expect([labelOf(jpeg), readExif(jpeg).Orientation.value]).toEqual(['a', 6]);
     expect([sent('GET').length, world.device.fileBytes()]).toEqual([1, 66 * 1024]);
   });
 
@@ -159,6 +159,16 @@ describe('a media server', () => {
     views.forEach((view) => view.refresh());
     await until(() => views.map(({ state }) => state.getState().dlnaEnabled).join() === 'true,false,true,true');
     expect(await label(entry)).toBeNull();
+  });
+
+  test('is no reason to ask for a forbidden share a second time', async () => {
+    put('/Photos/a.jpg', 'a');
+    world.device.set({ forbidden: { owner: ['/Archive'] }, dlnaOff: ['/Archive'] });
+    world.device.tree.put('/Archive/Photos/c.jpg', BLANK);
+    const { state } = world.engine.listings.watch(world.place('/Archive/Photos'));
+    await until(() => state.getState().error);
+    expect(await answer(watch('/Archive/Photos'))).toBe(false);
+    expect(sent('PROPFIND').filter(({ path }) => path === '/Archive/Photos')).toHaveLength(1);
   });
 
   test('that hangs does not delay the listing', async () => {

@@ -1,5 +1,6 @@
 import { nameOf, parentOf, type Entry, type Login } from '@/lib/entry';
 import { AppError, hasCode } from '@/lib/errors';
+import { SCRATCH_PREFIX } from '@/lib/files/names';
 import type { Connection } from '@/lib/net/types';
 import { createChanges } from './changes';
 import { readEntry, readListing, readResource } from './listing';
@@ -8,12 +9,14 @@ import { Session, ShareRefusal, targetOf } from './session';
 import type { Capacity, DeviceClient } from './types';
 import { parseByteCount } from './values';
 
+const isScratch = ({ name, kind }: Entry): boolean => name.startsWith(SCRATCH_PREFIX) && kind !== 'folder';
+
 /** `onLoginRefused` is called when the device refuses the password itself, as opposed to one share. */
 export function createDeviceClient(connection: Connection, login: Login, onLoginRefused: () => void): DeviceClient {
   const session = new Session(connection, onLoginRefused);
   const { deviceId, user } = login;
 
-  async function list(path: string, signal?: AbortSignal): Promise<Entry[]> {
+  async function listAll(path: string, signal?: AbortSignal): Promise<Entry[]> {
     const reply = await session.propfind({ target: targetOf(path, true), depth: 1, query: 'entry', signal });
     return readListing(reply, { deviceId, user, path });
   }
@@ -21,7 +24,7 @@ export function createDeviceClient(connection: Connection, login: Login, onLogin
   /** Asustor answers 403 for a file that is missing. Its folder's listing tells the two apart. */
   async function explain(error: unknown, path: string, signal?: AbortSignal): Promise<never> {
     if (hasCode(error, 'forbidden') && !(error instanceof ShareRefusal) && parentOf(path) !== '/') {
-      const siblings = await list(parentOf(path), signal);
+      const siblings = await listAll(parentOf(path), signal);
       if (!siblings.some(({ name }) => name === nameOf(path))) throw new AppError('not-found');
     }
     throw error;
@@ -43,7 +46,8 @@ export function createDeviceClient(connection: Connection, login: Login, onLogin
   }
 
   return {
-    list,
+    list: async (path, signal) => (await listAll(path, signal)).filter((entry) => !isScratch(entry)),
+    listScratch: async (folder) => (await listAll(folder)).filter(isScratch).map(({ path }) => path),
     stat,
     capacity,
     read: (path, range, signal) =>

@@ -1,6 +1,5 @@
 import { FOLDER_TYPE, nameOf, typeOfFile, type Entry, type Place } from '@/lib/entry';
 import { AppError } from '@/lib/errors';
-import { SCRATCH_PREFIX } from '@/lib/files/names';
 import { pathOfUrl } from '@/lib/net/address';
 import { percentDecode } from '@/lib/net/percent';
 import type { HttpReply } from '@/lib/net/types';
@@ -84,7 +83,7 @@ class ListingBuilder {
       const { name } = entry;
       if (isSelfReference(entry) || name === '..' || name.includes('/') || this.failures.get(entry) === 404)
         return false;
-      if (entry.kind === 'folder' ? HOUSEKEEPING.has(name) : name.startsWith(SCRATCH_PREFIX)) return false;
+      if (entry.kind === 'folder' && HOUSEKEEPING.has(name)) return false;
       return seen.size < seen.add(name).size;
     });
   }

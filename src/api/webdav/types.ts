@@ -24,7 +24,7 @@ export interface Capacity {
   freeBytes: number | null;
 }
 
-export interface WriteOptions extends SendOptions {
+interface WriteOptions extends SendOptions {
   /** Sends the slice as a ranged PUT at this offset. Some servers destroy the file instead: probe first. */
   at?: { offset: number; totalBytes: number };
 }
@@ -37,6 +37,8 @@ export interface WriteOptions extends SendOptions {
 export interface DeviceClient {
   /** In the device's order, without the folder itself, vendors' housekeeping folders and staged uploads. */
   list(path: string, signal?: AbortSignal): Promise<Entry[]>;
+  /** Paths of the scratch files in a folder, which `list` hides. nginx lists no name that starts with a dot. */
+  listScratch(folder: string): Promise<string[]>;
   stat(path: string, signal?: AbortSignal): Promise<Entry>;
   /** The body may stall for 3 s. A range past the file's end throws `changed`. */
   read(path: string, range: ByteRange, signal?: AbortSignal): Promise<ReadReply>;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseDate } from '@/api/webdav/dates';
 import { formatAddress, parseAddress } from '@/lib/net/address';

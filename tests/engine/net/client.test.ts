@@ -1,3 +1,5 @@
+import { SCRATCH_PREFIX } from '@/lib/files/names';
+
 import { http, multistatus, readAll, resource, scripted } from './scripted';
 
 const FOLDER = (href) => http(207, {}, multistatus(resource(href, '<D:resourcetype><D:collection/></D:resourcetype>')));
@@ -67,6 +69,12 @@ test('a 403 for a missing file is told from a forbidden one', async () => {
   await expect(client.read('/A/locked', { start: 0, end: 1 })).rejects.toMatchObject({ code: 'forbidden' });
 });
 
+test('scratch files are listed apart', async () => {
+  const { client } = scripted(http(207, {}, multistatus(resource(`/dav/A/${SCRATCH_PREFIX}1`), resource('/dav/A/x'))));
+  expect(await client.list('/A')).toMatchObject([{ name: 'x' }]);
+  expect(await client.listScratch('/A')).toEqual([`/A/${SCRATCH_PREFIX}1`]);
+});
+
 test('a path cannot climb out of the base, and the root cannot be deleted', async () => {
   const { client, seen } = scripted(http(204));
   await expect(client.list('/A/../..')).rejects.toMatchObject({ code: 'invalid-input' });
@@ -129,7 +137,7 @@ describe('read', () => {
 });
 
 describe('changes', () => {
-  const PROBE = '/dav/A/.homeshelf-space-probe';
+  const PROBE = `/dav/A/${SCRATCH_PREFIX}space-probe`;
   const nginxError = http(500, { Server: 'nginx' });
   const takesEmpty = { [`PUT ${PROBE}`]: http(201), [`DELETE ${PROBE}`]: http(204) };
 

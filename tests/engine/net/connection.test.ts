@@ -145,7 +145,7 @@ describe('routes', () => {
     device.set({ stallAfterBytes: 100_000 });
     const { body } = await client.read('/film.mp4', WHOLE);
     const file = join(dir, 'film');
-    let start = 0;
+    let start = await body.readToFile(file, 0, FILM.length);
     const copy = async () => {
       for (;;) start += await body.readToFile(file, start, FILM.length);
     };

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AppError } from '@/lib/errors';
 import { readRequestHead } from '@/lib/net/head';

@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { childNamed, escapeXml, firstNamed, parseXml } from '@/api/xml';
 import { AppError } from '@/lib/errors';
+import { SCRATCH_PREFIX } from '@/lib/files/names';
 
 import { chunked, http, multistatus, namesOf, resource, scripted, SEEDED } from './scripted';
 
@@ -149,7 +150,7 @@ describe('hrefs', () => {
     ['of the root, behind that proxy', '/', ['/', '/x']],
     ['deeper than asked, and repeated', '/A', ['/dav/A/', '/dav/A/x/', '/dav/A/x/y', '/dav/A/x/']],
     ['that climb out', '/A', ['/dav/A/', '/dav/A/%2e%2e/', '/dav/A/..%2fB', '/dav/A/x']],
-    ['of housekeeping', '/A', ['/dav/A/@eaDir/', '/dav/A/.@__thumb/', '/dav/A/.homeshelf-1', '/dav/A/x']],
+    ['of housekeeping', '/A', ['/dav/A/@eaDir/', '/dav/A/.@__thumb/', `/dav/A/${SCRATCH_PREFIX}1`, '/dav/A/x']],
   ])('%s', async (_, path, hrefs) => {
     const entries = await list(multistatus(...hrefs.map((href) => resource(href))), path);
     expect(entries).toMatchObject([{ name: 'x', path: path === '/' ? '/x' : `${path}/x` }]);

@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['mime', 'range-parser', 'content-range', 'pretty-bytes', 'p-queue', 'p-timeout', 'txml', 'birpc'];
+const ESM_PACKAGES = ['mime', 'range-parser', 'content-range', 'pretty-bytes', 'p-queue', 'p-timeout', 'birpc'];
 
 /** A suite in `tests/<name>/` that runs on plain Node. */
 const nodeSuite = (name) => ({

@@ -15,7 +15,7 @@ export class Link {
 
   /** Ask for more once less than this is still to come, so that the link neither idles nor queues. */
   get windowBytes(): number {
-    return Math.round(this.bytesPerMs * (this.roundTripMs + TURN_MS) * 1.2);
+    return Math.round(this.bytesPerMs * (this.roundTripMs + TURN_MS));
   }
 
   get pieceBytes(): number {

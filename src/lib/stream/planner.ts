@@ -11,7 +11,7 @@ import type { Source } from './source';
 
 const KB = 1024;
 /** Asked for before the layout is known. It keeps the link busy for the round trip that the index then takes. */
-const FIRST_BYTES = 256 * KB;
+const FIRST_BYTES = 192 * KB;
 /** What a tap fetches of the frames before the player asks. */
 const OPENING_BYTES = 512 * KB;
 /** A larger index is left to the player. */
@@ -79,7 +79,8 @@ export class Planner {
 
   /** Fetches from an offset that is neither here nor on its way. */
   demand(offset: number): Fill {
-    const fill = this.startUrgently(this.pieceAt(offset, this.entry.sizeBytes));
+    this.dropStale();
+    const fill = this.startUrgently(this.pieceAt(offset));
     this.plan();
     return fill;
   }
@@ -90,27 +91,39 @@ export class Planner {
     return this.fills.cancel(() => true);
   }
 
-  /** Drops what no reader wants any more, and asks for the next piece just before the link would run dry. */
+  /** Asks for the next piece just before the link would run dry. */
   plan(): void {
-    const { fills, readers } = this;
-    const { windowBytes } = this.link;
-    const ahead = 2 * this.pieceBytes + windowBytes;
-    const opening = this.opening ? this.openingRanges(OPENING_BYTES) : [];
-    const newest = readers[readers.length - 1];
-    if (newest) {
-      const wanted = [...opening, ...readers.map(({ offset }) => ({ start: offset, end: offset + ahead }))];
-      // Bytes that are already on their way cost nothing more, and cancelling them would cost the connection.
-      void fills.cancel(
-        (rest) => rest.end - rest.start > windowBytes && !wanted.some((range) => overlaps(range, rest)),
-      );
-    }
-    while (!this.failing && fills.pendingBytes < windowBytes) {
-      const gap = this.nextGap(opening) ?? (newest && this.gapAhead(newest, ahead));
+    const newest = this.readers[this.readers.length - 1];
+    const opening = this.openingLeft();
+    while (!this.failing) {
+      const gap = this.nextGap(opening) ?? (newest && this.gapAhead(newest));
       if (!gap) break;
+      if (newest) this.dropStale();
+      if (this.fills.pendingBytes >= this.link.windowBytes) break;
       this.startUrgently(gap);
     }
     // Once whole, the opening is the cache's to evict, and is not fetched again.
-    if (this.layout && fills.pendingBytes === 0) this.opening = false;
+    if (this.layout && this.fills.pendingBytes === 0) this.opening = false;
+  }
+
+  /** Frees the link of what no reader wants any more. That costs a connection, so it waits for a need. */
+  private dropStale(): void {
+    const reach = this.aheadBytes + this.pieceBytes;
+    const wanted = [
+      ...this.openingLeft(),
+      ...this.readers.map(({ offset }) => ({ start: offset, end: offset + reach })),
+    ];
+    // Less than a window is on its way already, and cannot be called back.
+    const worthIt = (rest: ByteRange): boolean => rest.end - rest.start > this.link.windowBytes;
+    void this.fills.cancel((rest) => worthIt(rest) && !wanted.some((range) => overlaps(range, rest)));
+  }
+
+  private openingLeft(): ByteRange[] {
+    return this.opening ? this.openingRanges(OPENING_BYTES) : [];
+  }
+
+  private get aheadBytes(): number {
+    return 2 * this.pieceBytes + this.link.windowBytes;
   }
 
   private advance(): void {
@@ -123,22 +136,24 @@ export class Planner {
     return Math.min(this.link.pieceBytes, Math.ceil(this.context.cache.limitBytes / 32));
   }
 
-  private pieceAt(start: number, limit: number): ByteRange {
-    return firstGap(this.spans, start, Math.min(start + this.pieceBytes, limit));
+  private pieceAt(start: number): ByteRange {
+    return firstGap(this.spans, start, Math.min(start + this.pieceBytes, this.entry.sizeBytes));
   }
 
   private nextGap(ranges: ByteRange[]): ByteRange | null {
     for (const range of ranges) {
       const { start } = firstGap(this.spans, range.start, range.end);
-      if (start < range.end) return this.pieceAt(start, range.end);
+      // A remainder much smaller than a piece is not worth a request of its own.
+      const pieceBytes = range.end - start < this.pieceBytes * 1.5 ? range.end - start : this.pieceBytes;
+      if (start < range.end) return firstGap(this.spans, start, start + pieceBytes);
     }
     return null;
   }
 
-  private gapAhead(reader: Reader, ahead: number): ByteRange | null {
-    const limit = Math.min(reader.offset + ahead, reader.end);
+  private gapAhead(reader: Reader): ByteRange | null {
+    const limit = Math.min(reader.offset + this.aheadBytes, reader.end);
     const { start } = firstGap(this.spans, reader.offset, limit);
-    return start < limit ? this.pieceAt(start, this.entry.sizeBytes) : null;
+    return start < limit ? this.pieceAt(start) : null;
   }
 
   private openingRanges(frameBytes: number): ByteRange[] {

@@ -31,7 +31,7 @@ export class Table<Row> {
     const table = new Table(storage, `${name}/`, keyOf);
     const keys = (await storage.keyValues.keys()).filter((key) => key.startsWith(table.prefix));
     const values = await storage.keyValues.getMany(keys);
-    keys.forEach((key, index) => table.loadPage(key, JSON.parse(values[index] ?? '[]') as Row[]));
+    keys.forEach((key, index) => table.loadPage(key, values[index] ?? '[]'));
     return table;
   }
 
@@ -79,7 +79,15 @@ export class Table<Row> {
     return this.saving;
   }
 
-  private loadPage(key: string, stored: Row[]): void {
+  private loadPage(key: string, json: string): void {
+    this.nextPage = Math.max(this.nextPage, Number(key.slice(this.prefix.length)) + 1);
+    let stored: Row[];
+    try {
+      stored = JSON.parse(json) as Row[];
+    } catch {
+      // A damaged page must not keep the app from starting. It is left as it is, and never written over.
+      return;
+    }
     const page: Page<Row> = { key, rows: [] };
     for (const row of stored) {
       const rowKey = this.keyOf(row);
@@ -93,7 +101,6 @@ export class Table<Row> {
       this.pageOf.set(rowKey, page);
     }
     if (page.rows.length < PAGE_ROWS) this.withRoom.add(page);
-    this.nextPage = Math.max(this.nextPage, Number(key.slice(this.prefix.length)) + 1);
   }
 
   private pageWithRoom(): Page<Row> {

@@ -25,5 +25,11 @@ if (isStale) {
     stdio: ['ignore', 2, 2],
     shell: true,
   });
-  process.exit(status ?? 1);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+// On Linux the install brings Node 24, on which npm scripts then run.
+if (Number.parseInt(process.versions.node, 10) < 22 && !existsSync(new URL('node_modules/.bin/node', root))) {
+  console.error(`Expo needs Node 22 or later, and this is Node ${process.versions.node}. See .nvmrc.`);
+  process.exit(1);
 }

@@ -53,7 +53,7 @@ export function transferWorlds() {
     textOf: (path: string) => readFileSync(disk(path), 'utf8'),
     stagedBytes: () =>
       filesUnder(disk(''))
-        .filter((path) => path.endsWith('.part'))
+        .filter((path) => path.endsWith('.staged'))
         .reduce((sum, path) => sum + statSync(disk(path)).size, 0),
     onPhone: (folder: string) => filesUnder(join(world.platform.files.dataDir, folder)),
     requests: (method: string) => world.device.requests.filter((request) => request.method === method),

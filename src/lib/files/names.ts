@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 
-/** Starts the names of staged uploads and probes, which listings hide. */
-export const SCRATCH_PREFIX = '.homeshelf-';
+/** Starts the names of staged uploads and probes, which listings hide. Not a dot: nginx would never list them for clean-up. */
+export const SCRATCH_PREFIX = '~homeshelf-';
 
 const MAX_LENGTH = 255;
 const MAX_EXTENSION_LENGTH = 16;

@@ -92,7 +92,7 @@ export function ownFileOf(platform: Platform, job: Job): string {
   return `${platform.files.dataDir}/${job.localPath}`;
 }
 
-/** The same on every try, so that kills leave one copy at most. */
-export function scratchPathOf(job: UploadJob, role: 'part' | 'probe'): string {
+/** The same on every try, so that kills leave one copy at most. Without a role, what all of them start with. */
+export function scratchPathOf(job: UploadJob, role: 'staged' | 'probe' | ''): string {
   return childOf(parentOf(job.remote.path), `${SCRATCH_PREFIX}${job.id}.${role}`);
 }

@@ -45,7 +45,7 @@ export async function openLeftovers({ platform, devices }: Services): Promise<Le
   return {
     sweep,
     async add(job) {
-      for (const role of ['part', 'probe'] as const) places.put({ ...job.remote, path: scratchPathOf(job, role) });
+      for (const role of ['staged', 'probe'] as const) places.put({ ...job.remote, path: scratchPathOf(job, role) });
       sweep();
       void platform.sleep(SECOND_TRY_MS).then(sweep);
       await places.flush();

@@ -36,7 +36,7 @@ async function checkSource(upload: Upload): Promise<void> {
 
 async function sendPiece(upload: Upload, offset: number, length: number): Promise<void> {
   const { client, job, attempt } = upload;
-  const staged = scratchPathOf(job, 'part');
+  const staged = scratchPathOf(job, 'staged');
   await attempt.advance(offset);
   await client.write(
     staged,
@@ -55,11 +55,19 @@ async function sendPiece(upload: Upload, offset: number, length: number): Promis
   }
 }
 
+/** They would keep the disk full. nginx leaves one of its own, under the staged name with a number added. */
+async function deleteFragments({ client, job }: Upload): Promise<void> {
+  const start = scratchPathOf(job, '');
+  for (const path of await client.listScratch(parentOf(start))) {
+    if (path.startsWith(start)) await deleteIfPresent(client, path, false);
+  }
+}
+
 /** Leaves a whole copy on the device under the job's scratch name. */
 export async function stage(upload: Upload, canResume: () => Promise<boolean>): Promise<void> {
   const { client, job, attempt } = upload;
   const { totalBytes } = job;
-  const staged = scratchPathOf(job, 'part');
+  const staged = scratchPathOf(job, 'staged');
   await checkSource(upload);
   const stagedBytes = job.step === 'none' ? 0 : ((await statIfPresent(client, staged, attempt.signal))?.sizeBytes ?? 0);
   const { freeBytes } = await client.capacity(parentOf(staged));
@@ -78,8 +86,8 @@ export async function stage(upload: Upload, canResume: () => Promise<boolean>): 
   } catch (error) {
     if (hasCode(error, 'device-full')) {
       job.sentBytes = 0;
-      // The fragment would keep the disk full. Where it stays, the next try or a cancel deals with it.
-      await Promise.allSettled([client.delete(staged, false), client.delete(scratchPathOf(job, 'probe'), false)]);
+      // The failure to report is the full disk. What stays is tried again at the next failure.
+      await deleteFragments(upload).catch(() => undefined);
     }
     throw error;
   }

@@ -14,6 +14,7 @@ import { createUploader } from './upload';
 
 /** A first backup would otherwise leave a row for every photo. */
 const DONE_BACKUPS_SHOWN = 100;
+const BATCH_REFRESH_MS = 3000;
 
 interface Dependencies extends Services {
   traffic: Traffic;
@@ -30,6 +31,7 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
   let network = await platform.network.type();
   let backupRules: BackupRules | null = null;
   const upload = createUploader(services);
+  const refreshesDue = new Set<string>();
 
   function holdOn(job: Job): string | null {
     const device = devices.state.getState().devices.find(({ id }) => id === job.remote.deviceId);
@@ -39,12 +41,19 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     return 'Waiting for a network';
   }
 
-  /** Backup refreshes a folder's listing once, after the last of a batch. */
-  function announce(job: Job): void {
-    const folder = parentOf(job.remote.path);
-    const isFollowed = (other: Job): boolean =>
+  /** A batch refreshes its folder's listing now and then, and at once after its last file. */
+  function announce({ remote }: Job): void {
+    const folder = parentOf(remote.path);
+    const follows = (other: Job): boolean =>
       (other.state === 'queued' || other.state === 'running') && parentOf(other.remote.path) === folder;
-    if (!isBackup(job) || !board.all().some(isFollowed)) onUploaded(job.remote);
+    const key = placeKey({ ...remote, path: folder });
+    if (!board.all().some(follows)) {
+      refreshesDue.delete(key);
+      onUploaded(remote);
+    } else if (!refreshesDue.has(key)) {
+      refreshesDue.add(key);
+      void platform.sleep(BATCH_REFRESH_MS).then(() => refreshesDue.delete(key) && onUploaded(remote));
+    }
   }
 
   async function onOver(job: Job): Promise<void> {
@@ -207,6 +216,7 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       await scheduler.close();
+      refreshesDue.clear();
       await Promise.allSettled([board.flush(), leftovers.close()]);
     },
   };

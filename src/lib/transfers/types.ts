@@ -60,7 +60,7 @@ export interface BackupRules {
 }
 
 /** The part of the queue that camera roll backup drives. */
-export interface BackupLane {
+interface BackupLane {
   /** Backup uploads wait until there are rules. Call it again when their answers change. */
   follow(rules: BackupRules): void;
   add(uploads: BackupUpload[]): void;

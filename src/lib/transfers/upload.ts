@@ -32,7 +32,7 @@ async function moveIfFree({ client, job, attempt }: Upload, path: string): Promi
   await attempt.save();
   throwIfCancelled(attempt.signal);
   try {
-    await client.rename(scratchPathOf(job, 'part'), path, false);
+    await client.rename(scratchPathOf(job, 'staged'), path, false);
     return true;
   } catch (error) {
     if (hasCode(error, 'exists')) return false;
@@ -91,7 +91,7 @@ export function createUploader(services: Services): (job: UploadJob, attempt: At
   /** The app may have been killed, or the reply lost, after the device carried out the move. */
   async function hasLanded(upload: Upload): Promise<boolean> {
     const { client, job, attempt } = upload;
-    if (job.step !== 'moving' || (await statIfPresent(client, scratchPathOf(job, 'part'), attempt.signal)))
+    if (job.step !== 'moving' || (await statIfPresent(client, scratchPathOf(job, 'staged'), attempt.signal)))
       return false;
     return hasSameBytes(upload, await statIfPresent(client, job.remote.path, attempt.signal));
   }

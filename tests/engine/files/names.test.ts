@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { checkName, numberedName, safeName } from '@/lib/files/names';
 
@@ -14,7 +14,7 @@ test.each([
   ['a\ud800', 'control characters'],
   ['a'.repeat(256), 'at most 255 characters'],
   ['写'.repeat(86), '255 bytes'],
-  ['.homeshelf-notes', "can't start with"],
+  ['~homeshelf-notes', "can't start with"],
 ])('refuses %j', (name, cause) => {
   expect(() => checkName(name)).toThrow(cause);
 });
@@ -31,7 +31,7 @@ test.each([
 test('any name can be mended and numbered into a valid one, and a valid one is left alone', () => {
   const piece = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 120, size: 'max' }),
-    fc.constantFrom('.', ' ', '/', '.homeshelf-', '\ud800'),
+    fc.constantFrom('.', ' ', '/', '~homeshelf-', '\ud800'),
   );
   fc.assert(
     fc.property(fc.array(piece, { maxLength: 5 }), fc.nat(10_000), (pieces, number) => {

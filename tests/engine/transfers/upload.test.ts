@@ -14,7 +14,7 @@ test('an upload is staged, moved into place and shown in the listing', async () 
 
   expect(onDevice()).toEqual(['a&b #1 100%.txt']);
   expect(textOf('a&b #1 100%.txt')).toBe('hello');
-  expect(requests('PUT').map(({ path }) => path)).toEqual([`/Share/.homeshelf-${id}.part`]);
+  expect(requests('PUT').map(({ path }) => path)).toEqual([`/Share/~homeshelf-${id}.staged`]);
   expect(requests('MOVE')[0].headers.overwrite).toBe('F');
   expect(transfer(id)).toMatchObject({ state: 'done', sentBytes: 5, totalBytes: 5 });
   await until(() => folder.state.getState().entries?.length === 1);
@@ -64,7 +64,7 @@ test('T1: three kills leave one staged copy, nothing under the real name, and th
       kill: true,
       move: true,
       between: async () => {
-        expect(onDevice()).toEqual([`.homeshelf-${id}.part`]);
+        expect(onDevice()).toEqual([`~homeshelf-${id}.staged`]);
         world.device.clearLog();
         if (reached === 7 * MIB) world.device.set({ stallAfterBytes: null });
       },
@@ -87,7 +87,9 @@ test.each(['refuse', 'replace'] as const)('where a ranged PUT would %s, an uploa
 
   expect(onDevice()).toEqual(['film.mp4']);
   expect(hashOfFile(disk('film.mp4'))).toBe(hashOf(film));
-  expect(requests('PUT').filter(({ path, headers }) => path.endsWith('.part') && headers['content-range'])).toEqual([]);
+  expect(requests('PUT').filter(({ path, headers }) => path.endsWith('.staged') && headers['content-range'])).toEqual(
+    [],
+  );
 });
 
 test('a staged file that was deleted meanwhile is not filled with zeros', async () => {
@@ -97,7 +99,7 @@ test('a staged file that was deleted meanwhile is not filled with zeros', async 
   await world.restart({
     kill: true,
     between() {
-      rmSync(disk(`.homeshelf-${id}.part`));
+      rmSync(disk(`~homeshelf-${id}.staged`));
       world.device.set({ stallAfterBytes: null });
     },
   });
@@ -190,4 +192,13 @@ test('a cancel made offline removes the staged file once the device is back, eve
 
   world.simulate.setNetwork('wifi');
   await until(() => onDevice().length === 0);
+});
+
+test('a batch is listed in the end, without a listing for each file', async () => {
+  const world = await start();
+  const folder = world.engine.listings.watch(world.place('/Share'));
+  const files = Array.from({ length: 40 }, (_, index) => world.simulate.file({ name: `${index}.txt`, bytes: 'x' }));
+  await world.engine.transfers.upload(files, world.place('/Share'), 'manual');
+  await until(() => folder.state.getState().entries?.length === 40);
+  expect(requests('PROPFIND').filter(({ headers }) => headers.depth === '1').length).toBeLessThan(12);
 });

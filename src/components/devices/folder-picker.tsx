@@ -101,7 +101,7 @@ export function FolderPicker({ start, confirmLabel, onPick }: FolderPickerProps)
         <IconButton
           icon="folder-add"
           label="New folder"
-          disabled={!folder.entries || folder.offline}
+          disabled={atRoot || !folder.entries || folder.offline}
           onPress={() => setSheet('new-folder')}
         />
       </View>

@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { loginForm } from '@/lib/devices/forms';
 import type { Device } from '@/lib/devices/types';
+import { AppError } from '@/lib/errors';
 import { getEngine } from '@/stores/engine';
 
 import { LoginFields } from './login-fields';
@@ -28,7 +29,8 @@ function reasonFor({ user, passwordRefused }: Device): string {
 export function LoginSheet({ device, onAnswered, onClose }: PromptSheetProps): ReactElement {
   const [opened] = useState(device);
   const form = useForm(loginForm, { user: opened.passwordRefused ? (opened.user ?? '') : '', password: '' });
-  const { run, busy, error } = useAction();
+  const { run, busy, error: failure } = useAction();
+  const error = failure ?? (device.notSecure ? new AppError('not-secure') : null);
 
   const submit = (): void => {
     if (!form.validate()) return;

@@ -7,13 +7,16 @@ import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet, MenuRow, Sheet } from '@/components/ui/sheet';
 import { useDeviceRefresh } from '@/hooks/useDeviceRefresh';
 import { useDevices } from '@/hooks/useLogin';
-import type { Device } from '@/lib/devices/types';
+import { listAddresses } from '@/lib/devices/certificates';
+import type { AddressRole, Device } from '@/lib/devices/types';
 import { askLogin, askTrust } from '@/stores/connecting';
 import { getEngine } from '@/stores/engine';
 
 import { ADD_BY_ADDRESS, SEARCH_NETWORK } from './adding';
 import { DeviceRow } from './device-row';
 import { useLossWarning } from './losses';
+
+const ROLE_LABELS: Record<AddressRole, string> = { local: 'Local', remote: 'Remote', media: 'Media server' };
 
 function UnlinkSheet({ device, onClose }: { device: Device; onClose(): void }): ReactElement {
   return (
@@ -52,8 +55,8 @@ export function ManageDevices(): ReactElement {
       {menuFor && (
         <Sheet
           title={menuFor.name}
-          subtitle={Object.values(menuFor.addresses)
-            .map(({ url }) => url)
+          subtitle={listAddresses(menuFor.addresses)
+            .map(({ role, url }) => `${ROLE_LABELS[role]}: ${url}`)
             .join('\n')}
           onClose={() => setMenuFor(null)}
         >

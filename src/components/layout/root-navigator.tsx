@@ -23,13 +23,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="index" options={{ animation: 'none' }} />
         <Stack.Screen name="onboarding/index" options={FADE} />
         <Stack.Screen name="onboarding/offline" />
-        <Stack.Protected guard={stage !== 'sign-in'} redirectTo="index">
+        <Stack.Protected guard={stage !== 'sign-in'} redirectTo="onboarding/index">
           <Stack.Screen name="onboarding/devices" options={FADE} />
           <Stack.Screen name="onboarding/search" />
           <Stack.Screen name="onboarding/address" />
           <Stack.Screen name="settings" options={SLIDE_UP} />
         </Stack.Protected>
-        <Stack.Protected guard={stage === 'ready'} redirectTo="index">
+        <Stack.Protected guard={stage === 'ready'} redirectTo="onboarding/devices">
           <Stack.Screen name="(tabs)" options={FADE} />
           <Stack.Screen name="share-in" options={SLIDE_UP} />
         </Stack.Protected>

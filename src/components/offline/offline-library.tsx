@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Thumbnail } from '@/components/browser/thumbnail';
 import { formatCount, formatDate, formatSize, joinFacts } from '@/components/format';
 import { GroupedList, type Group } from '@/components/layout/grouped-list';
 import { TabHeading } from '@/components/layout/list-headings';
@@ -59,6 +60,7 @@ export function OfflineLibrary(): ReactElement {
             <FileRow
               name={entry.name}
               kind={entry.kind}
+              leading={<Thumbnail entry={entry} mode="cached" />}
               detail={joinFacts(formatSize(entry.sizeBytes), formatDate(entry.modifiedAt))}
               onPress={() => openEntry(entry, group.items)}
               trailing={

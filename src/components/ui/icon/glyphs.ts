@@ -27,7 +27,7 @@ import FilmLine from 'react-native-remix-icon/src/icons/FilmLine';
 import Filter3Line from 'react-native-remix-icon/src/icons/Filter3Line';
 import Folder3Line from 'react-native-remix-icon/src/icons/Folder3Line';
 import FolderAddLine from 'react-native-remix-icon/src/icons/FolderAddLine';
-import HardDrive2Line from 'react-native-remix-icon/src/icons/HardDrive2Line';
+import HardDrive3Line from 'react-native-remix-icon/src/icons/HardDrive3Line';
 import HistoryLine from 'react-native-remix-icon/src/icons/HistoryLine';
 import Home4Line from 'react-native-remix-icon/src/icons/Home4Line';
 import ImageLine from 'react-native-remix-icon/src/icons/ImageLine';
@@ -72,7 +72,7 @@ export const GLYPHS = {
   'chevron-right': ArrowRightSLine,
   close: CloseLine,
   delete: DeleteBinLine,
-  device: HardDrive2Line,
+  device: HardDrive3Line,
   document: FileTextLine,
   download: DownloadLine,
   eraser: EraserLine,

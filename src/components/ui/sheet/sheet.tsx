@@ -108,7 +108,7 @@ export function Sheet({ title, subtitle, onClose, form = false, children }: Shee
               </View>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <View className={form ? 'gap-4 px-5' : undefined} style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className={form ? 'gap-4 px-5 pt-2' : undefined} style={{ paddingBottom: insets.bottom + 16 }}>
               {children}
             </View>
           </BottomSheetScrollView>

@@ -1,6 +1,8 @@
 import { tv } from 'tailwind-variants';
 
 export const textStyles = tv({
+  // A name in a right-to-left script still lines up with the rows around it.
+  base: 'text-left',
   variants: {
     variant: {
       display: 'font-sans-semibold text-[26px] leading-[32px]',

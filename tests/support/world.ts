@@ -1,4 +1,5 @@
-import { mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -93,7 +94,11 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
       await world.engine.devices.logIn(id, name, passwordOf(name));
       world.login = { deviceId: id, user: name };
     },
-    purgeCache: () => rmSync(world.platform.files.cacheDir, { recursive: true, force: true }),
+    purgeCache() {
+      const { cacheDir } = world.platform.files;
+      // Moved first, since the engine may be creating files in it. `stop` removes it.
+      if (existsSync(cacheDir)) renameSync(cacheDir, join(home, `purged-${randomUUID()}`));
+    },
     async restart({ kill, move, between } = {}) {
       if (!kill) await world.engine.close();
       await world.platform.close();

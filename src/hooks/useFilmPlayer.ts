@@ -36,6 +36,9 @@ export function useFilmPlayer(file: HeldFile, entry: Entry, url: string): FilmPl
     // AirPlay would hand the loopback URL to a receiver that cannot reach it.
     created.allowsExternalPlayback = false;
     created.timeUpdateEventInterval = 0.5;
+    // A phone's player takes this before it loads, and so fetches from there. The web's takes it once ready.
+    const startAt = resumePoint(entry);
+    if (startAt > 0) seekTo(created, startAt);
   });
   const [flowing, setFlowing] = useState(false);
   const [started, setStarted] = useState(false);
@@ -62,7 +65,7 @@ export function useFilmPlayer(file: HeldFile, entry: Entry, url: string): FilmPl
       } else if (status === 'readyToPlay' && !begun) {
         begun = true;
         if (startAt > 0) {
-          seekTo(player, startAt);
+          if (Math.abs(player.currentTime - startAt) > 1) seekTo(player, startAt);
           setResumedAt(startAt);
         }
         player.play();

@@ -1,13 +1,15 @@
 import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylist, type AudioPlaylistStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import type { Intent, Opened } from '@/lib/content/types';
+import type { Content, Intent, Opened } from '@/lib/content/types';
 import type { Engine } from '@/lib/engine';
 import { nameOf, parentOf, type Entry } from '@/lib/entry';
 import { toAppError, type AppError } from '@/lib/errors';
 
 /** iOS and the web report no playback error: a track that stays dead for this long has failed. */
 const DEAD_AFTER_MS = 1000;
+/** iOS calls a failed track "buffering", so there it gets as long as its bytes could take: a device's disks may be asleep. */
+const IOS_DEAD_AFTER_MS = { onPhone: 3000, streamed: 35_000 };
 
 export interface PlaybackState {
   index: number;
@@ -43,6 +45,11 @@ export interface Playback {
 /** A file's name without its extension. */
 export function titleOf(track: Entry): string {
   return track.name.replace(/(.)\.[^.]+$/, '$1');
+}
+
+export function isOnPhone(content: Content, track: Entry): boolean {
+  const mark = content.mark(track);
+  return mark === 'cached' || mark === 'offline';
 }
 
 export function albumOf(track: Entry): string {
@@ -109,7 +116,14 @@ export function startPlayback({ content, platform }: Engine, options: PlaybackOp
   const isPlaying = (status: AudioPlaylistStatus): boolean =>
     status.playing || (Platform.OS === 'ios' && wanted && status.isBuffering);
   const isDead = (status: AudioPlaylistStatus): boolean =>
-    wanted && !isPlaying(status) && !status.isLoaded && !(status.duration > 0);
+    wanted && !status.playing && !status.isLoaded && !(status.duration > 0);
+
+  async function checkLater(active: AudioPlaylist): Promise<void> {
+    const suspect = index;
+    const onPhone = isOnPhone(content, tracks[index] as Entry);
+    await platform.sleep(Platform.OS === 'ios' ? IOS_DEAD_AFTER_MS[onPhone ? 'onPhone' : 'streamed'] : DEAD_AFTER_MS);
+    if (!stopped && index === suspect && isDead(active.currentStatus)) onChange({ undecodable: true, playing: false });
+  }
 
   function onStatus(active: AudioPlaylist, status: AudioPlaylistStatus): void {
     // Native events queue up, so one may still speak of the track before a skip.
@@ -132,11 +146,7 @@ export function startPlayback({ content, platform }: Engine, options: PlaybackOp
       onChange({ ended: true, playing: false });
     } else if ('error' in status) onChange({ undecodable: true, playing: false });
     else if (status.playing) onChange({ undecodable: false, ended: false });
-    else if (isDead(status)) {
-      void platform.sleep(DEAD_AFTER_MS).then(() => {
-        if (!stopped && isDead(active.currentStatus)) onChange({ undecodable: true });
-      });
-    }
+    else if (isDead(status)) void checkLater(active);
   }
 
   function seek(seconds: number): void {

@@ -4,6 +4,7 @@ import { parentOf, placeKey, sameLogin, type Entry } from '@/lib/entry';
 
 import { getEngine } from './engine';
 import { playTracks } from './music';
+import { isOnPhone } from './playback';
 
 /** A native playlist builds every item up front, so a huge folder queues only the tracks around the tapped one. */
 const TRACKS_BEFORE = 100;
@@ -23,16 +24,13 @@ export const heldBack = createStore<{ request: TrackRequest | null; checking: bo
 
 let stopWatching = (): void => undefined;
 
-function isOnPhone(entry: Entry): boolean {
-  const mark = getEngine().content.mark(entry);
-  return mark === 'cached' || mark === 'offline';
-}
-
 function play({ entry, siblings, recheck }: TrackRequest, folderStreams: boolean): void {
   const folder = parentOf(entry.path);
   const streams = (track: Entry): boolean =>
     folderStreams && sameLogin(track, entry) && parentOf(track.path) === folder;
-  const tracks = siblings.filter((track) => track.kind === 'audio' && (streams(track) || isOnPhone(track)));
+  const tracks = siblings.filter(
+    (track) => track.kind === 'audio' && (streams(track) || isOnPhone(getEngine().content, track)),
+  );
   const index = tracks.findIndex((track) => placeKey(track) === placeKey(entry));
   if (index < 0) return playTracks([entry], 0, recheck);
   const first = Math.max(0, index - TRACKS_BEFORE);
@@ -46,13 +44,14 @@ export function dropTrackRequest(): void {
 
 /** Plays the track among its siblings as soon as it may stream, or is on the phone. */
 export function requestTrack(request: TrackRequest): void {
-  const { media, offline } = getEngine();
+  const { content, media, offline } = getEngine();
   const { entry } = request;
   stopWatching();
   const sharing = media.watch({ deviceId: entry.deviceId, user: entry.user, path: parentOf(entry.path) });
   const decide = (): void => {
     const { dlnaEnabled } = sharing.state.getState();
-    if (!dlnaEnabled && !isOnPhone(entry)) return heldBack.setState({ request, checking: dlnaEnabled === null });
+    if (!dlnaEnabled && !isOnPhone(content, entry))
+      return heldBack.setState({ request, checking: dlnaEnabled === null });
     play(request, dlnaEnabled === true);
     dropTrackRequest();
   };

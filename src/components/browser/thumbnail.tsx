@@ -27,7 +27,7 @@ export function Thumbnail({ entry, mode, large }: ThumbnailProps): ReactElement 
       {url ? (
         <Image
           testID="thumbnail"
-          alt=""
+          accessibilityLabel=""
           source={{ uri: url }}
           recyclingKey={url}
           cachePolicy="memory"

@@ -9,6 +9,7 @@ import { MarkIcon } from '@/components/browser/mark-icon';
 import { Thumbnail } from '@/components/browser/thumbnail';
 import { MARK_LABELS } from '@/components/browser/wording';
 import { formatAgo, formatDuration, formatSize, joinFacts } from '@/components/format';
+import { TabHeading } from '@/components/layout/list-headings';
 import { FileRow } from '@/components/ui/file-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -88,6 +89,7 @@ export function RecentList(): ReactElement {
       ) : (
         <FlashList
           data={items}
+          ListHeaderComponent={<TabHeading title="Recent" />}
           keyExtractor={({ entry }) => entry.path}
           maintainVisibleContentPosition={FOLLOWS_TOP}
           renderItem={({ item }) => <RecentRow item={item} offline={offline} onOpen={open} onMenu={setMenuEntry} />}

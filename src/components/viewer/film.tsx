@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,7 +14,13 @@ import { Failed, Fetching, Undecodable } from './file-status';
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 const FULLSCREEN = { enable: true };
 
-function Stream({ file, entry, url }: { file: HeldFile; entry: Entry; url: string }): ReactElement {
+interface StreamProps {
+  file: HeldFile;
+  entry: Entry;
+  url: string;
+}
+
+function Stream({ file, entry, url }: StreamProps): ReactElement {
   const { player, started, resumedAt, startOver, stoppedBy } = useFilmPlayer(file, entry, url);
   return (
     <View className="flex-1">
@@ -48,10 +54,23 @@ function Stream({ file, entry, url }: { file: HeldFile; entry: Entry; url: strin
   );
 }
 
+/**
+ * A route is rendered in a transition, in which the web's `<video>` can load, or fail, before expo-video
+ * listens to it. So the player is mounted only once its frame is in the tree.
+ */
+function FramedStream(props: StreamProps): ReactElement {
+  const [frame, setFrame] = useState<unknown>(null);
+  return (
+    <View ref={setFrame} className="flex-1">
+      {frame ? <Stream {...props} /> : null}
+    </View>
+  );
+}
+
 export function Film({ file, onOpenWith }: { file: HeldFile; onOpenWith(): void }): ReactElement {
   const { entry, url, load, problem, undecodable } = useStore(file.state);
   if (undecodable) return <Undecodable entry={entry} onOpenWith={onOpenWith} />;
-  if (url) return <Stream key={load} file={file} entry={entry} url={url} />;
+  if (url) return <FramedStream key={load} file={file} entry={entry} url={url} />;
   return problem ? (
     <Failed entry={entry} problem={problem} onRetry={file.reload} />
   ) : (

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { createContext, useCallback, useContext, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitContainer, Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { useStore } from 'zustand';
 
 import { formatCount } from '@/components/format';
@@ -20,6 +21,22 @@ import { Failed, Fetching, Undecodable } from './file-status';
 /** A photo that arrives sooner than this shows no spinner. */
 const SPINNER_ENTRY = FadeIn.delay(200).duration(150);
 
+const LEAVING_PULL = 120;
+
+function useLeaveOnPullDown(): (pull: VerticalPullOptions) => void {
+  // The gallery reports each frame of its spring back, and only the first may navigate.
+  const left = useSharedValue(false);
+  return useCallback(
+    ({ translateY, released }) => {
+      'worklet';
+      if (!released || translateY < LEAVING_PULL || left.get()) return;
+      left.set(true);
+      scheduleOnRN(leavePage);
+    },
+    [left],
+  );
+}
+
 /** The page that was zoomed into. It alone is decoded at full size. */
 const ZoomedIndex = createContext(-1);
 
@@ -35,7 +52,8 @@ function Photo({ file, onScreen, sharp }: { file: HeldFile; onScreen: boolean; s
       {url ? (
         <Image
           testID={onScreen ? 'photo' : undefined}
-          alt={entry.name}
+          accessible
+          accessibilityLabel={entry.name}
           source={{ uri: url }}
           cachePolicy="none"
           contentFit="contain"
@@ -46,7 +64,7 @@ function Photo({ file, onScreen, sharp }: { file: HeldFile; onScreen: boolean; s
         />
       ) : thumbnail ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri: thumbnail }}
           cachePolicy="memory"
           contentFit="contain"
@@ -103,6 +121,7 @@ export function Photos({ current: { entries, index }, file, header, onOpenWith }
   const failed = useStore(file.state, (state) => state.undecodable || state.problem !== null);
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const leaveOnPullDown = useLeaveOnPullDown();
   const toggleBars = useCallback(() => setBarsHidden((hidden) => !hidden), []);
   const step = (by: number): void => {
     viewIndex(index + by);
@@ -122,7 +141,7 @@ export function Photos({ current: { entries, index }, file, header, onOpenWith }
           tapOnEdgeToItem={false}
           onIndexChange={viewIndex}
           onTap={toggleBars}
-          onSwipe={(direction) => direction === 'down' && gallery.current?.getState().scale === 1 && leavePage()}
+          onVerticalPull={leaveOnPullDown}
           onZoomBegin={setZoomedIndex}
         />
       </ZoomedIndex>

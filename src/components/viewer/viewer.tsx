@@ -10,6 +10,7 @@ import { ShareOut } from '@/components/browser/share-out';
 import { formatDate, formatSize, joinFacts } from '@/components/format';
 import { PageHeader } from '@/components/layout/page-header';
 import { Screen } from '@/components/layout/screen';
+import { MiniPlayer } from '@/components/player';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Entry } from '@/lib/entry';
 import type { HeldFile } from '@/stores/heldFile';
@@ -50,6 +51,7 @@ function OpenViewer({ current, file }: { current: Viewing; file: HeldFile }): Re
         <Screen wide>
           {header}
           <DocumentView file={file} onOpenWith={share} />
+          <MiniPlayer />
         </Screen>
       )}
       {detailed && <DetailsSheet entry={entry} onClose={() => setDetailed(false)} />}

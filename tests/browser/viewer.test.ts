@@ -1,0 +1,149 @@
+import { readFileSync } from 'node:fs';
+
+import type { Locator, Page } from 'playwright-core';
+
+import { sampleFile } from '../../tools/preview/demo-phone';
+import { until } from '../support/until';
+import { appForEachTest } from './support/each-app';
+import { browseTo, button, openTab, playsOn, row, shown } from './support/steps';
+
+const app = appForEachTest();
+const FILM = 'A day in the valley.mp4';
+
+const photo = (page: Page): Locator => page.getByTestId('photo').locator('img');
+const seekFilm = (page: Page, seconds: number) =>
+  page.evaluate(`document.querySelector('video').currentTime = ${seconds}`);
+
+/** The colour that the browser has decoded at the picture's top left. */
+function colourOf(image: Locator): Promise<string> {
+  return until(() =>
+    image.evaluate((element: HTMLImageElement) => {
+      const context = document.createElement('canvas').getContext('2d')!;
+      context.drawImage(element, 0, 0);
+      return element.complete && element.naturalWidth > 0 ? context.getImageData(2, 2, 1, 1).data.join() : '';
+    }),
+  );
+}
+
+test('photos swipe and zoom, and the neighbours are fetched ahead, once', async () => {
+  const { page, device } = app();
+  await browseTo(page, 'Photos', 'Autumn hills.jpg');
+  await shown(page, '2 of 8').waitFor();
+  const nextBytes = sampleFile('blue-ridges.jpg').length;
+  await until(() => device.fileBytes('/Photos/Blue ridges.jpg') === nextBytes);
+  expect(device.fileBytes('/Photos/Desert dunes.jpg')).toBe(0);
+
+  await page.mouse.move(350, 420);
+  await page.mouse.down();
+  await page.mouse.move(30, 420, { steps: 12 });
+  await page.mouse.up();
+  await shown(page, '3 of 8').waitFor();
+  await until(async () => Math.round((await photo(page).boundingBox())!.x) === 0);
+  expect(await photo(page).getAttribute('alt')).toBe('Blue ridges.jpg');
+  expect(device.fileBytes('/Photos/Blue ridges.jpg')).toBe(nextBytes);
+
+  await page.mouse.dblclick(195, 420, { delay: 30 });
+  await until(async () => (await photo(page).boundingBox())!.width > 800);
+  await button(page, 'Previous photo').click();
+  await shown(page, '2 of 8').waitFor();
+  await until(async () => Math.round((await photo(page).boundingBox())!.width) === 390);
+
+  await page.mouse.move(195, 300);
+  await page.mouse.down();
+  await page.mouse.move(195, 600, { steps: 12 });
+  await page.mouse.up();
+  await row(page, 'Alpine dawn.jpg').waitFor();
+});
+
+test('C1: a photo replaced under the same size and date shows anew in the viewer and its row', async () => {
+  const { page, device } = app();
+  const replaceWith = (name: string) =>
+    device.tree.putSparse('/Swap/picture.jpg', 200_000, [[0, sampleFile(name)]], { modifiedAt: Date.UTC(2026, 0, 1) });
+  const thumbnail = page.getByTestId('thumbnail').locator('img');
+  replaceWith('autumn-hills.jpg');
+  await browseTo(page, 'Swap');
+  const oldThumbnail = await colourOf(thumbnail);
+  await row(page, 'picture.jpg').click();
+  const oldPhoto = await colourOf(photo(page));
+  await button(page, 'Back').click();
+
+  replaceWith('moonlit-pines.jpg');
+  await button(page, 'Refresh').click();
+  await until(async () => (await colourOf(thumbnail)) !== oldThumbnail);
+  await row(page, 'picture.jpg').click();
+  expect(await colourOf(photo(page))).not.toBe(oldPhoto);
+});
+
+test('a photo opened from Recent is checked behind the viewer, and replaced there', async () => {
+  const { page, device } = app();
+  await browseTo(page, 'Photos', 'Autumn hills.jpg');
+  const old = await colourOf(photo(page));
+  await button(page, 'Back').click();
+  await openTab(page, 'Recent');
+  device.tree.put('/Photos/Autumn hills.jpg', sampleFile('moonlit-pines.jpg'));
+  await page.getByRole('button', { name: /^Autumn hills.jpg, Just now/ }).click();
+  await until(async () => (await colourOf(photo(page))) !== old);
+  await shown(page, /^68.6 kB/)
+    .first()
+    .waitFor();
+});
+
+test.each(['Damaged recording.mp4', 'IMG_1.HEIC', 'broken.pdf'])(
+  'B5: %s says so, and opens with another app',
+  async (name) => {
+    const { page, device, simulate } = app();
+    const bytes = sampleFile('damaged.mp4');
+    device.tree.put(`/Videos/${name}`, bytes);
+    await browseTo(page, 'Videos', name);
+    await shown(page, /can't be (played|shown) here/).waitFor();
+    await button(page, 'Open with…').click();
+    const shared = await until(() => simulate.sharedOut[0]);
+    expect(shared.name).toBe(name);
+    expect(readFileSync(shared.path).equals(bytes)).toBe(true);
+  },
+);
+
+test('a spreadsheet is handed to the system at the tap', async () => {
+  const { page, simulate } = app();
+  await browseTo(page, 'Documents', 'Household budget.xlsx');
+  const shared = await until(() => simulate.sharedOut[0]);
+  expect(readFileSync(shared.path).equals(sampleFile('budget.xlsx'))).toBe(true);
+});
+
+test('a film resumes from Recent where it was left, and can start over', async () => {
+  const { page } = app();
+  await browseTo(page, 'Videos', FILM);
+  await playsOn(page);
+  await seekFilm(page, 40);
+  await playsOn(page, ({ position }) => position > 41);
+  await button(page, 'Back').click();
+  await openTab(page, 'Recent');
+  await page.getByRole('button', { name: /Resume at 0:[45]\d of 1:15/ }).click();
+  expect((await playsOn(page)).position).toBeGreaterThan(40);
+  await button(page, 'Start over').click();
+  await playsOn(page, ({ position }) => position < 20);
+});
+
+test('a partly cached film plays what it has offline, says why it stopped, and goes on once back online', async () => {
+  const { page, device, simulate } = app();
+  const inTheMiddle = (range = '') => Number(/\d+/.exec(range)) > 400_000 && Number(/\d+/.exec(range)) < 950_000;
+  device.set({ maxRangeBytes: 65_536, intercept: ({ headers }) => inTheMiddle(headers.range) });
+  await browseTo(page, 'Videos', FILM);
+  await playsOn(page);
+  await button(page, 'Back').click();
+  simulate.setNetwork('none');
+  device.set({ maxRangeBytes: null, intercept: null });
+
+  await page.getByRole('button', { name: /Partly cached/ }).click();
+  await playsOn(page);
+  expect(await page.getByRole('alert').count()).toBe(0);
+  await seekFilm(page, 42);
+  await shown(page, /The rest of this file isn't on the phone/).waitFor();
+
+  simulate.setNetwork('wifi');
+  // The browser may pick the stream up again by itself, which takes the button away.
+  await button(page, 'Try again')
+    .click({ timeout: 2000 })
+    .catch(() => undefined);
+  await playsOn(page, ({ position }) => position > 42);
+});

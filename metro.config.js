@@ -3,5 +3,5 @@ const { withUniwindConfig } = require('uniwind/metro');
 
 module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
   cssEntryFile: './src/styles/index.css',
-  dtsFile: './node_modules/.cache/uniwind-types.d.ts',
+  dtsFile: './node_modules/.uniwind-types.d.ts',
 });

@@ -50,7 +50,7 @@ export function FileRow({
       <View className="flex-1 gap-0.5">
         <Text
           tone={dimmed ? 'muted' : 'default'}
-          className={dimmed ? 'text-left dark:opacity-75' : 'text-left'}
+          className={dimmed ? 'dark:opacity-75' : undefined}
           numberOfLines={1}
           ellipsizeMode="middle"
         >

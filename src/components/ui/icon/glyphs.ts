@@ -3,7 +3,6 @@ import AddLine from 'react-native-remix-icon/src/icons/AddLine';
 import ArrowDownCircleFill from 'react-native-remix-icon/src/icons/ArrowDownCircleFill';
 import ArrowDownCircleLine from 'react-native-remix-icon/src/icons/ArrowDownCircleLine';
 import ArrowDownLine from 'react-native-remix-icon/src/icons/ArrowDownLine';
-import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 import ArrowLeftLine from 'react-native-remix-icon/src/icons/ArrowLeftLine';
 import ArrowLeftSLine from 'react-native-remix-icon/src/icons/ArrowLeftSLine';
 import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
@@ -29,20 +28,16 @@ import Folder3Line from 'react-native-remix-icon/src/icons/Folder3Line';
 import FolderAddLine from 'react-native-remix-icon/src/icons/FolderAddLine';
 import HardDrive3Line from 'react-native-remix-icon/src/icons/HardDrive3Line';
 import HistoryLine from 'react-native-remix-icon/src/icons/HistoryLine';
-import Home4Line from 'react-native-remix-icon/src/icons/Home4Line';
 import ImageLine from 'react-native-remix-icon/src/icons/ImageLine';
 import InformationLine from 'react-native-remix-icon/src/icons/InformationLine';
-import Key2Line from 'react-native-remix-icon/src/icons/Key2Line';
 import LinkM from 'react-native-remix-icon/src/icons/LinkM';
 import LinkUnlinkM from 'react-native-remix-icon/src/icons/LinkUnlinkM';
 import LockLine from 'react-native-remix-icon/src/icons/LockLine';
-import LogoutBoxRLine from 'react-native-remix-icon/src/icons/LogoutBoxRLine';
 import More2Line from 'react-native-remix-icon/src/icons/More2Line';
 import Music2Line from 'react-native-remix-icon/src/icons/Music2Line';
 import PauseFill from 'react-native-remix-icon/src/icons/PauseFill';
 import PencilLine from 'react-native-remix-icon/src/icons/PencilLine';
 import PlayFill from 'react-native-remix-icon/src/icons/PlayFill';
-import PlayListLine from 'react-native-remix-icon/src/icons/PlayListLine';
 import RefreshLine from 'react-native-remix-icon/src/icons/RefreshLine';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
@@ -67,7 +62,6 @@ export const GLYPHS = {
   backup: UploadCloud2Line,
   cached: CheckboxCircleLine,
   check: CheckLine,
-  'chevron-down': ArrowDownSLine,
   'chevron-left': ArrowLeftSLine,
   'chevron-right': ArrowRightSLine,
   close: CloseLine,
@@ -81,10 +75,8 @@ export const GLYPHS = {
   filter: Filter3Line,
   folder: Folder3Line,
   'folder-add': FolderAddLine,
-  home: Home4Line,
   image: ImageLine,
   info: InformationLine,
-  key: Key2Line,
   link: LinkM,
   lock: LockLine,
   more: More2Line,
@@ -98,7 +90,6 @@ export const GLYPHS = {
   pause: PauseFill,
   play: PlayFill,
   previous: SkipBackFill,
-  queue: PlayListLine,
   recent: HistoryLine,
   refresh: RefreshLine,
   rename: PencilLine,
@@ -106,7 +97,6 @@ export const GLYPHS = {
   settings: Settings3Line,
   share: Share2Line,
   shield: ShieldCheckLine,
-  'sign-out': LogoutBoxRLine,
   sort: SortDesc,
   transfers: ArrowUpDownLine,
   unlink: LinkUnlinkM,

@@ -21,9 +21,9 @@ async function main(): Promise<void> {
   if (!values.data) process.once('exit', () => rmSync(dir, { recursive: true, force: true }));
 
   const notes = [
-    `Account:      ${ACCOUNTS.owner.email} / ${ACCOUNTS.owner.password}`,
-    `Device login: owner / ${ACCOUNTS.owner.password}`,
-    `Second user:  member / ${ACCOUNTS.member.password}`,
+    `Account:        ${ACCOUNTS.owner.email} / ${ACCOUNTS.owner.password}`,
+    `Device login:   owner / ${ACCOUNTS.owner.password}`,
+    `Second user:    member / ${ACCOUNTS.member.password}`,
   ];
   const { preview, local, close } = await startDemo({ bundle, dir, port, notes });
   notes.push(`Device address: ${local.address}`);

@@ -29,7 +29,7 @@
         border-radius: 20px;
       }
       form {
-        width: 320px;
+        width: 380px;
       }
       h1 {
         font-size: 18px;

@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { listed } from '../../tools/stand-in/account';
 import { PASSWORDS } from '../../tools/stand-in/behaviour';
+import { startDevice } from '../../tools/stand-in/device';
 import { until } from '../support/until';
 import { BUILD_TIMEOUT_MS, buildApp, startApp, type App, type AppOptions } from './support/app';
 import { browseTo, button, chooseFromMenu, connectDevice, openTab, row, shown, signIn } from './support/steps';
@@ -97,6 +98,29 @@ describe('Add by address', () => {
     await row(page, 'Photos').waitFor();
   });
 
+  test('a second device is added from Settings, and the header switches between the two', async () => {
+    await start();
+    const second = await startDevice();
+    try {
+      second.tree.put('/Backups/list.txt', 'text');
+      await browseTo(page);
+      await button(page, 'Settings').click();
+      await row(page, 'Manage devices').click();
+      await button(page, 'Add by address').click();
+      await field('Address').fill(second.address);
+      await field('User name').fill('owner');
+      await field('Password').fill(PASSWORDS.owner);
+      await button(page, 'Connect').click();
+      await button(sheet(), 'Trust and connect').click();
+      await row(page, 'Backups').waitFor();
+      await row(page, 'Device:').click();
+      await row(sheet(), 'Living room').click();
+      await row(page, 'Photos').waitFor();
+    } finally {
+      await second.close();
+    }
+  });
+
   test('S9: a denied local network links to system settings, and the search resumes on return', async () => {
     await start();
     app.simulate.localNetworkDenied = true;
@@ -126,6 +150,19 @@ describe('the account', () => {
     await heading('No devices linked to this account').waitFor();
     await button(page, 'Search local network').click();
     await row(page, 'Living room').waitFor();
+  });
+
+  test('someone who began locally can sign in from Settings', async () => {
+    await start();
+    await button(page, 'Use on local network only').click();
+    await heading('Local network').waitFor();
+    await page.goto(app.preview.url);
+    await heading('No devices yet').waitFor();
+    await button(page, 'Settings').click();
+    await button(page, 'Sign in').click();
+    await signIn(page);
+    await connectDevice(page);
+    await row(page, 'Photos').waitFor();
   });
 
   test('an expired token leads back to Sign-in, which still opens offline items', async () => {

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useOpenSheets } from '@/components/ui/sheet';
 import { AppError } from '@/lib/errors';
 import { getEngine } from '@/stores/engine';
 import { showFailure } from '@/stores/toast';
@@ -13,7 +14,9 @@ const NOT_FROM = /^\/($|onboarding|share-in)/;
 export function ShareInWatcher(): null {
   const inbox = useStore(getEngine().inbox.state);
   const pathname = usePathname();
-  const shouldOpen = inbox.files.length > 0 && !NOT_FROM.test(pathname);
+  // An open sheet would stay on top of Share-in, and may hold typed text, so it is answered first.
+  const sheetOpen = useOpenSheets((state) => state.count > 0);
+  const shouldOpen = inbox.files.length > 0 && !sheetOpen && !NOT_FROM.test(pathname);
 
   useEffect(() => {
     if (shouldOpen) router.navigate('/share-in');

@@ -61,6 +61,8 @@ export function useFilmPlayer(file: HeldFile, entry: Entry, url: string): FilmPl
         save();
         const cause = file.state.getState().problem;
         if (cause) setFatal(cause);
+        // A film that has been playing more likely lost its connection, as on suspension, than its decoder.
+        else if (position - startAt > SAVE_EVERY_SECONDS) file.reload();
         else file.reportUnreadable();
       } else if (status === 'readyToPlay' && !begun) {
         begun = true;

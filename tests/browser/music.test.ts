@@ -105,3 +105,16 @@ test('the music stops when its device is unlinked', async () => {
   await until(async () => (await playback(page)) === null);
   expect(await page.getByTestId('mini-player').count()).toBe(0);
 });
+
+test('a track that cannot be fetched says why, and plays on Try again', async () => {
+  const { page, device } = app();
+  await browseTo(page, 'Music', 'Quiet Hours');
+  await page.getByTestId('thumbnail').first().waitFor();
+  device.set({ refuseWith: 500 });
+  await row(page, '01 First Light').click();
+  await button(page, 'Try again').waitFor();
+  expect(await button(page, 'Open with…').count()).toBe(0);
+  device.set({ refuseWith: null });
+  await button(page, 'Try again').click();
+  await playsTrack(page, 1);
+});

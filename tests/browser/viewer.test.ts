@@ -10,6 +10,8 @@ import { browseTo, button, openTab, playsOn, row, shown } from './support/steps'
 const app = appForEachTest();
 const FILM = 'A day in the valley.mp4';
 
+/** Past the film's opening and before its tail. */
+const inTheMiddle = (range = '') => Number(/\d+/.exec(range)) > 400_000 && Number(/\d+/.exec(range)) < 950_000;
 const photo = (page: Page): Locator => page.getByTestId('photo').locator('img');
 const seekFilm = (page: Page, seconds: number) =>
   page.evaluate(`document.querySelector('video').currentTime = ${seconds}`);
@@ -42,8 +44,11 @@ test('photos swipe and zoom, and the neighbours are fetched ahead, once', async 
   expect(await photo(page).getAttribute('alt')).toBe('Blue ridges.jpg');
   expect(device.fileBytes('/Photos/Blue ridges.jpg')).toBe(nextBytes);
 
-  await page.mouse.dblclick(195, 420, { delay: 30 });
-  await until(async () => (await photo(page).boundingBox())!.width > 800);
+  // The gallery ignores taps until its swipe has settled.
+  await until(async () => {
+    await page.mouse.dblclick(195, 420, { delay: 30 });
+    return until(async () => (await photo(page).boundingBox())!.width === 4 * 390, 3000);
+  });
   await button(page, 'Previous photo').click();
   await shown(page, '2 of 8').waitFor();
   await until(async () => Math.round((await photo(page).boundingBox())!.width) === 390);
@@ -126,7 +131,6 @@ test('a film resumes from Recent where it was left, and can start over', async (
 
 test('a partly cached film plays what it has offline, says why it stopped, and goes on once back online', async () => {
   const { page, device, simulate } = app();
-  const inTheMiddle = (range = '') => Number(/\d+/.exec(range)) > 400_000 && Number(/\d+/.exec(range)) < 950_000;
   device.set({ maxRangeBytes: 65_536, intercept: ({ headers }) => inTheMiddle(headers.range) });
   await browseTo(page, 'Videos', FILM);
   await playsOn(page);
@@ -146,4 +150,19 @@ test('a partly cached film plays what it has offline, says why it stopped, and g
     .click({ timeout: 2000 })
     .catch(() => undefined);
   await playsOn(page, ({ position }) => position > 42);
+});
+
+test('C9: a film replaced in mid-stream reloads in its new version', async () => {
+  const { page, device } = app();
+  let replace = () => {};
+  const replaced = new Promise<void>((resolve) => (replace = resolve));
+  device.set({ maxRangeBytes: 65_536, intercept: ({ headers }) => (inTheMiddle(headers.range) ? replaced : false) });
+  await browseTo(page, 'Videos', FILM);
+  const { src } = await playsOn(page);
+  device.tree.put(`/Videos/${FILM}`, Buffer.concat([sampleFile('film.mp4'), Buffer.alloc(100_000)]));
+  replace();
+  await shown(page, /^1.36 MB/)
+    .last()
+    .waitFor();
+  await playsOn(page, (now) => now.src !== src);
 });

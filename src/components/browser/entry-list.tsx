@@ -11,6 +11,8 @@ import { useToken } from '@/styles/colors';
 import { EntryRow } from './entry-row';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+/** FlashList otherwise fills its first screen in several passes, each with its own layout. */
+const FIRST_PASS = { initialDrawBatchSize: 12 };
 const FILLS_SCREEN = { flexGrow: 1 };
 
 const keyOf = (entry: Entry): string => entry.path;
@@ -77,6 +79,7 @@ export function EntryList(props: EntryListProps): ReactElement {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      overrideProps={FIRST_PASS}
       initialScrollIndex={start?.index}
       initialScrollIndexParams={start}
       // Rows hold still through a refresh, except at the very top, where a new first row should be seen.

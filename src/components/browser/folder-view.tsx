@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -22,6 +22,8 @@ import { FolderError, wayOnFrom } from './folder-error';
 import { FILTER_LABELS, Toolbar } from './toolbar';
 import { SHARING_NEEDED } from './wording';
 
+/** A saved listing arrives sooner than this, and should not wait for a skeleton to be drawn. */
+const SKELETON_DELAY_MS = 120;
 const NO_ENTRIES: Entry[] = [];
 
 const isMedia = (entry: Entry): boolean => entry.kind === 'image' || isStreamed(entry);
@@ -55,6 +57,15 @@ function EmptyFolder({ place, hidden, writable }: { place: Place; hidden: boolea
   }
   const message = writable ? 'Upload files or add a folder with the buttons above.' : undefined;
   return <Notice icon="folder" title="This folder is empty" message={message} />;
+}
+
+function LoadingRows(): ReactElement {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View className="flex-1 overflow-hidden">{due && <SkeletonRows />}</View>;
 }
 
 /** One folder, for as long as it is the open one. */
@@ -105,9 +116,7 @@ export function FolderView({ place }: { place: Place }): ReactElement {
       ) : error ? (
         <FolderError place={place} error={error} busy={folder.refreshing} onRetry={() => void folder.refresh()} />
       ) : (
-        <View className="flex-1 overflow-hidden">
-          <SkeletonRows />
-        </View>
+        <LoadingRows />
       )}
       {menuEntry && <EntryMenu entry={menuEntry} offline={offline} onOpen={open} onClose={() => setMenuEntry(null)} />}
     </View>

@@ -138,6 +138,7 @@ export function Photos({ current: { entries, index }, file, header, onOpenWith }
           initialIndex={firstIndex}
           windowSize={3}
           gap={16}
+          maxScale={4}
           tapOnEdgeToItem={false}
           onIndexChange={viewIndex}
           onTap={toggleBars}

@@ -18,7 +18,7 @@ jest.mock('uniwind', () => ({
   withUniwind: (component) => component,
   ScopedTheme: ({ children }) => children,
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/none' }, unlink: async () => {} } }));
 
 const WAIT = { timeout: 30_000 };

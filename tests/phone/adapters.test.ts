@@ -175,6 +175,7 @@ describe('photos', () => {
       asset('still', { inCloud: true }),
       asset('video', { inCloud: true, mediaType: 'video' }),
       asset('live', { clip: 'clip' }),
+      asset('edited', { creationTime: 0, modificationTime: 86_400_000 }),
     ];
     for (const { id } of phone.assets) expect(await platform.photos.originals(id, false)).toBeNull();
     expect(phone.assets.filter(({ downloaded }) => downloaded)).toEqual([]);

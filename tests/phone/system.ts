@@ -55,6 +55,7 @@ function assetWith(id) {
     id,
     getFilename: async () => asset.filename,
     getMediaType: async () => asset.mediaType,
+    getCreationTime: async () => asset.creationTime,
     getModificationTime: async () => asset.modificationTime,
     getMediaSubtypes: async () => (asset.clip ? ['livePhoto'] : []),
     getIsInCloud: async () => asset.mediaType === 'image' && Boolean(asset.inCloud),

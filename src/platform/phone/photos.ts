@@ -21,6 +21,9 @@ const KINDS: GranularPermission[] = ['photo', 'video'];
 /** More than the backup ever has queued. */
 const KEPT_CLIPS = 128;
 
+/** A change later than this after its capture may be an edit. */
+const CAPTURE_MS = 60_000;
+
 function accessOf({ status, accessPrivileges }: PermissionResponse): PhotoAccess {
   return accessPrivileges === 'limited' ? 'limited' : status;
 }
@@ -44,11 +47,13 @@ async function clipOf(files: Files, asset: Asset, photoName: string): Promise<Lo
 }
 
 /**
- * The library downloads whatever it is asked for, and its test for iCloud is sure only of a still: for a video
- * it takes a small local rendition for the original, and it ignores a Live Photo's clip.
+ * The library downloads whatever it is asked for, and its test for iCloud is sure only of an unedited still: it
+ * takes a video's small rendition or a photo's edit for the original, and it ignores a Live Photo's clip.
  */
 async function mayNeedDownload(asset: Asset, isLive: boolean): Promise<boolean> {
-  return isLive || (await asset.getMediaType()) === MediaType.VIDEO || asset.getIsInCloud();
+  if (isLive || (await asset.getMediaType()) === MediaType.VIDEO) return true;
+  const changedAfterMs = ((await asset.getModificationTime()) ?? 0) - ((await asset.getCreationTime()) ?? 0);
+  return changedAfterMs > CAPTURE_MS || asset.getIsInCloud();
 }
 
 export function createPhotoLibrary(files: Files): PhotoLibrary {

@@ -7,6 +7,7 @@ import { PASSWORDS } from '../../tools/stand-in/behaviour';
 import { makeAuthority, makeIdentity } from '../../tools/stand-in/certificates';
 import { startDevice } from '../../tools/stand-in/device';
 import { startRelay } from '../../tools/stand-in/relay';
+import { copySample } from '../../tools/stand-in/sample-tree';
 
 let authority, device;
 
@@ -125,4 +126,12 @@ test('the account service lists devices until the token expires', async () => {
   service.expireTokens();
   expect((await call(`${service.address}devices`, { headers })).status).toBe(401);
   await service.close();
+});
+
+test("the sample's photos give the media server their embedded thumbnails", async () => {
+  copySample(device.tree);
+  const id = /container id="([^"]+)"[^/]*Photos/.exec((await browse('64')).text)[1];
+  const { bytes } = await call(device.mediaAddress + /Thumbnails\/\d+\.jpg/.exec((await browse(id)).text)[0]);
+  expect(bytes.subarray(0, 2).toString('hex')).toBe('ffd8');
+  expect(bytes.length).toBeLessThan(10_000);
 });

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { extname } from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import ExifReader from 'exifreader';
+import { load as readExif } from 'exifreader';
 
 import { childOf, isWithin, nameOf, typeOfFile } from '@/lib/entry';
 
@@ -48,7 +48,7 @@ function isIndexed(name: string): boolean {
 /** A photo's embedded thumbnail, or the photo itself where it has none. */
 function thumbnailOf(photo: Buffer): Buffer {
   try {
-    const embedded = ExifReader.load(photo).Thumbnail?.image;
+    const embedded = readExif(photo).Thumbnail?.image;
     return embedded ? Buffer.from(embedded as ArrayBuffer) : photo;
   } catch {
     return photo;

@@ -5,7 +5,7 @@ import type { Entry } from '@/lib/entry';
 import { toAppError, type AppError } from '@/lib/errors';
 import type { Observable } from '@/lib/observable';
 
-export interface HeldState {
+interface HeldState {
   entry: Entry;
   url: string | null;
   /** Counts the loads, so that a view starts afresh even where the URL is the same. */

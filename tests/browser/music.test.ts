@@ -26,7 +26,7 @@ test('the queue seeks, advances by itself, goes back, and carries on in the mini
   await seekTo(page, 0.98);
   await playsTrack(page, 3);
   expect(await page.getByTestId('now-playing').textContent()).toBe('03 Evening Bells');
-  await button(page, 'Skip to: 01 First Light').click();
+  await button(page, 'Skip to 1: 01 First Light').click();
   await playsTrack(page, 1);
 
   await button(page, 'Close').click();

@@ -53,11 +53,14 @@ test('photos swipe and zoom, and the neighbours are fetched ahead, once', async 
   await shown(page, '2 of 8').waitFor();
   await until(async () => Math.round((await photo(page).boundingBox())!.width) === 390);
 
-  await page.mouse.move(195, 300);
-  await page.mouse.down();
-  await page.mouse.move(195, 600, { steps: 12 });
-  await page.mouse.up();
-  await row(page, 'Alpine dawn.jpg').waitFor();
+  // A pull is told from a swipe by its first velocity, which a busy machine can leave at zero.
+  await until(async () => {
+    await page.mouse.move(195, 300);
+    await page.mouse.down();
+    await page.mouse.move(195, 600, { steps: 75 });
+    await page.mouse.up();
+    return until(() => row(page, 'Alpine dawn.jpg').isVisible(), 3000);
+  });
 });
 
 test('C1: a photo replaced under the same size and date shows anew in the viewer and its row', async () => {

@@ -38,7 +38,7 @@ export const EntryRow = memo(function EntryRow({
       name={name}
       kind={kind}
       detail={detail}
-      label={[name, kind === 'folder' && 'Folder', detail, MARK_LABELS[mark], obstacle].filter(Boolean).join(', ')}
+      label={[name, detail, kind === 'folder' && 'Folder', MARK_LABELS[mark], obstacle].filter(Boolean).join(', ')}
       mark={mark === 'none' ? null : <MarkIcon mark={mark} />}
       leading={<Thumbnail entry={entry} mode={dlnaEnabled === false ? 'off' : offline ? 'cached' : 'fetch'} />}
       trailing={<IconButton icon="more" label={`More for ${name}`} onPress={() => onMenu(entry)} />}

@@ -30,7 +30,7 @@ export function MiniPlayer(): ReactElement | null {
       className="m-2 flex-row items-center overflow-hidden rounded-xl border border-border bg-card pr-1"
     >
       <Pressable
-        aria-label={`Open player: ${titleOf(track)}`}
+        aria-label={`Open player: ${titleOf(track)}, ${trouble ?? albumOf(track)}`}
         onPress={() => router.navigate('/player')}
         className="flex-1 flex-row items-center gap-3 p-2"
       >

@@ -23,7 +23,7 @@ function QueueRow({ track, index }: { track: Entry; index: number }): ReactEleme
   const current = useStore(music, (state) => state.index === index);
   return (
     <Pressable
-      aria-label={`${current ? 'Current track' : 'Skip to'}: ${titleOf(track)}`}
+      aria-label={`${current ? 'Current track' : `Skip to ${index + 1}`}: ${titleOf(track)}`}
       onPress={() => skipToTrack(index)}
       className="min-h-12 flex-row items-center gap-3 border-t border-border/60 px-4 py-2"
     >

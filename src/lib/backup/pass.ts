@@ -65,6 +65,8 @@ export async function startPass(options: PassOptions): Promise<Pass> {
     ledger.isStored(hash) || queued().some(({ original }) => original.hash === hash);
   const hasRoom = (): boolean => queued().filter(({ state }) => state !== 'cancelled').length < QUEUED_AT_ONCE;
 
+  // Less the two seconds to which some file systems round a date.
+  const listedAt = Date.now() - 2000;
   const pending: PhotoAsset[] = [];
   let backedUpCount = 0;
   for (const asset of await platform.photos.list(options.includeVideos)) {
@@ -91,7 +93,8 @@ export async function startPass(options: PassOptions): Promise<Pass> {
     for (const [index, { name, source }] of originals.entries()) {
       const facts = await platform.files.stat(source);
       if (!facts) throw new AppError('source-missing');
-      const hash = known?.[index] ?? (await platform.files.sha256(source));
+      // An edit since the library was listed does not show in `asset`, and the old hash must not be recorded for it.
+      const hash = (facts.modifiedAt < listedAt && known?.[index]) || (await platform.files.sha256(source));
       uploads.push({
         remote: { ...destination, path: childOf(folderOf(destination, asset), safeName(name)) },
         totalBytes: facts.sizeBytes,

@@ -18,10 +18,9 @@ export async function openOfflineShelf(platform: Platform): Promise<OfflineShelf
   const state = createStore(() => ({ items: items.values() }));
   const absolute = (localPath: string): string => `${files.dataDir}/${localPath}`;
 
-  async function removeUnlisted(localPaths: string[]): Promise<void> {
-    const listed = new Set(items.values().map((item) => item.localPath));
-    for (const localPath of localPaths) {
-      if (!listed.has(localPath)) await files.remove(absolute(localPath));
+  async function settle(touched: string[], isListed: (localPath: string) => boolean): Promise<void> {
+    for (const localPath of touched) {
+      if (!isListed(localPath)) await files.remove(absolute(localPath));
       changing.delete(localPath);
     }
     await changing.flush();
@@ -38,7 +37,10 @@ export async function openOfflineShelf(platform: Platform): Promise<OfflineShelf
   }
 
   // What cannot be removed now stays noted for the next start.
-  if (changing.size > 0) await removeUnlisted(changing.values()).catch(() => undefined);
+  if (changing.size > 0) {
+    const listed = new Set(items.values().map((item) => item.localPath));
+    await settle(changing.values(), (path) => listed.has(path)).catch(() => undefined);
+  }
 
   return {
     state,
@@ -55,7 +57,7 @@ export async function openOfflineShelf(platform: Platform): Promise<OfflineShelf
       items.put({ entry, localPath, downloadedAt: Date.now() });
       state.setState({ items: items.values() });
       await items.flush();
-      await removeUnlisted(touched);
+      await settle(touched, (path) => path === items.get(placeKey(entry))?.localPath);
     },
     remove: (places) => remove(places.flatMap((place) => items.get(placeKey(place)) ?? [])),
     eraseDevice: (deviceId) => remove(items.values().filter((item) => item.entry.deviceId === deviceId)),

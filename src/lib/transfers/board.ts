@@ -5,7 +5,7 @@ import type { Observable } from '@/lib/observable';
 import { Table } from '@/lib/storage/table';
 import type { Platform } from '@/platform/types';
 
-import { viewOf, type Job } from './job';
+import { isBackup, viewOf, type BackupJob, type Job } from './job';
 import type { Transfer } from './types';
 
 const PROGRESS_INTERVAL_MS = 250;
@@ -16,6 +16,8 @@ export interface Board {
   get(id: string): Job | undefined;
   /** Oldest first. */
   all(): Job[];
+  /** Oldest first. They are few, however long the queue is. */
+  backups(): BackupJob[];
   put(job: Job): void;
   delete(job: Job): void;
   /** Shows every change so far. */
@@ -30,6 +32,7 @@ export async function openBoard(platform: Platform): Promise<Board> {
   const table = await Table.open<Job>(platform, 'transfers', (job) => job.id);
   const stored = table.values().sort((a, b) => a.queuedAt - b.queuedAt);
   const jobs = new Map(stored.map((job) => [job.id, job]));
+  const backups = new Map(stored.filter(isBackup).map((job) => [job.id, job]));
   const views = new Map(stored.map((job) => [job.id, viewOf(job)]));
   const state = createStore(() => ({ transfers: Array.from(views.values()) }));
   let changed = false;
@@ -51,13 +54,16 @@ export async function openBoard(platform: Platform): Promise<Board> {
     publish,
     get: (id) => jobs.get(id),
     all: () => Array.from(jobs.values()),
+    backups: () => Array.from(backups.values()),
     put(job) {
       jobs.set(job.id, job);
+      if (isBackup(job)) backups.set(job.id, job);
       table.put(job);
       show(job);
     },
     delete({ id }) {
       jobs.delete(id);
+      backups.delete(id);
       table.delete(id);
       changed = views.delete(id) || changed;
     },

@@ -34,6 +34,8 @@ export interface UploadJob extends JobBase {
   step: 'none' | 'staging' | 'moving';
 }
 
+export type BackupJob = UploadJob & { original: Original };
+
 /** A transfer, with what it takes to carry on after a kill. */
 export type Job = DownloadJob | UploadJob;
 
@@ -84,7 +86,7 @@ export function isOver(job: Job): boolean {
   return job.state === 'done' || job.state === 'cancelled';
 }
 
-export function isBackup(job: Job): job is UploadJob & { original: Original } {
+export function isBackup(job: Job): job is BackupJob {
   return job.source === 'backup';
 }
 

@@ -7,10 +7,12 @@ import { isBackup, isOver, type Attempt, type Job } from './job';
 import type { TransferState } from './types';
 
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
-const MAX_RUNNING = 3;
-/** One place is always left for small files. */
-const MAX_LARGE_RUNNING = 2;
-const LARGE_BYTES = 32 * 2 ** 20;
+/** Small files spend their time on round trips, so more of them run at once. Large ones always leave them a place. */
+const PLACES = [
+  { fromBytes: 0, count: 6 },
+  { fromBytes: 2 ** 20 + 1, count: 3 },
+  { fromBytes: 32 * 2 ** 20 + 1, count: 2 },
+];
 
 interface Dependencies {
   platform: Platform;
@@ -29,6 +31,10 @@ export interface Scheduler {
   start(): void;
   /** Pauses, resumes and starts jobs as conditions now allow, and publishes the result. */
   review(): void;
+  /** As `review`, for these jobs alone. */
+  admit(jobs: Job[]): void;
+  /** Whether a job that runs, or waits only for a place, passes the test. */
+  expects(test: (job: Job) => boolean): boolean;
   /** The network changed, or the app was suspended: connections lost to that cost no attempt. */
   disturb(): void;
   retry(job: Job): void;
@@ -46,8 +52,21 @@ function byUrgency(a: Job, b: Job): number {
   return Number(isBackup(a)) - Number(isBackup(b)) || a.totalBytes - b.totalBytes;
 }
 
+/** Keeps `line` in order of urgency, and equals in order of arrival. */
+function lineUp(line: Job[], job: Job): void {
+  let low = 0;
+  for (let high = line.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (byUrgency(line[middle] as Job, job) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  line.splice(low, 0, job);
+}
+
 export function createScheduler({ platform, traffic, board, holdOn, perform, onOver }: Dependencies): Scheduler {
   const running = new Map<Job, { controller: AbortController; ended: Promise<void> }>();
+  /** The queued jobs, kept between reviews so that the end of one job does not cost a look at all the others. */
+  let line: Job[] = [];
   let active = false;
   let closed = false;
   let disturbances = 0;
@@ -68,7 +87,7 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
       if (closed || job.retryAt !== retryAt) return;
       job.attempts++;
       enter(job, 'queued');
-      review();
+      admit([job]);
     });
   }
 
@@ -121,14 +140,34 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
       // A file that cannot be removed now is removed at the next start.
       if (isOver(job)) await onOver(job).catch(() => undefined);
       running.delete(job);
-      review();
+      admit([job]);
     });
     running.set(job, { controller, ended });
   }
 
-  function review(): void {
-    const ready: Job[] = [];
-    for (const job of board.all()) {
+  function hasPlace(sizeBytes: number): boolean {
+    const sizes = Array.from(running.keys(), (job) => job.totalBytes);
+    return PLACES.every(
+      ({ fromBytes, count }) => sizeBytes < fromBytes || sizes.filter((size) => size >= fromBytes).length < count,
+    );
+  }
+
+  function fillPlaces(): void {
+    let refusedBytes = Infinity;
+    for (let index = 0; index < line.length && (refusedBytes < Infinity || hasPlace(0));) {
+      const job = line[index] as Job;
+      if (job.totalBytes < refusedBytes && hasPlace(job.totalBytes)) {
+        line.splice(index, 1);
+        if (job.state === 'queued' && !running.has(job)) launch(job);
+      } else {
+        refusedBytes = Math.min(refusedBytes, job.totalBytes);
+        index++;
+      }
+    }
+  }
+
+  function admit(jobs: Job[]): void {
+    for (const job of jobs) {
       if (isOver(job) || job.state === 'failed') continue;
       const hold = holdOn(job);
       if (hold !== null) {
@@ -136,17 +175,16 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
         running.get(job)?.controller.abort();
       } else {
         if (job.state === 'paused') enter(job, 'queued');
-        if (!running.has(job)) ready.push(job);
+        if (!running.has(job)) lineUp(line, job);
       }
     }
-    if (active && running.size < MAX_RUNNING) {
-      let large = Array.from(running.keys()).filter((job) => job.totalBytes > LARGE_BYTES).length;
-      for (const job of ready.sort(byUrgency)) {
-        if (running.size === MAX_RUNNING) break;
-        if (job.totalBytes <= LARGE_BYTES || large++ < MAX_LARGE_RUNNING) launch(job);
-      }
-    }
+    if (active) fillPlaces();
     board.publish();
+  }
+
+  function review(): void {
+    line = [];
+    admit(board.all());
   }
 
   for (const job of board.all()) if (job.state === 'running') enter(job, 'queued');
@@ -154,6 +192,10 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
 
   return {
     review,
+    admit,
+    expects: (test) =>
+      Array.from(running.keys()).some((job) => job.state === 'running' && test(job)) ||
+      line.some((job) => job.state === 'queued' && test(job)),
     start() {
       if (closed) return;
       active = true;
@@ -171,7 +213,7 @@ export function createScheduler({ platform, traffic, board, holdOn, perform, onO
       if (job.state !== 'failed') return;
       job.attempts = 0;
       enter(job, 'queued');
-      review();
+      admit([job]);
     },
     async cancel(jobs) {
       const ending = jobs

@@ -64,13 +64,16 @@ async function deleteFragments({ client, job }: Upload): Promise<void> {
 }
 
 /** Leaves a whole copy on the device under the job's scratch name. */
-export async function stage(upload: Upload, canResume: () => Promise<boolean>): Promise<void> {
+export async function stage(
+  upload: Upload,
+  freeBytes: number | null,
+  canResume: () => Promise<boolean>,
+): Promise<void> {
   const { client, job, attempt } = upload;
   const { totalBytes } = job;
   const staged = scratchPathOf(job, 'staged');
   await checkSource(upload);
   const stagedBytes = job.step === 'none' ? 0 : ((await statIfPresent(client, staged, attempt.signal))?.sizeBytes ?? 0);
-  const { freeBytes } = await client.capacity(parentOf(staged));
   if (freeBytes !== null && freeBytes < totalBytes - stagedBytes) throw new AppError('device-full');
 
   job.step = 'staging';

@@ -1,5 +1,5 @@
 import { childOf, nameOf, parentOf, placeKey, type Place } from '@/lib/entry';
-import { AppError } from '@/lib/errors';
+import { AppError, throwIfCancelled } from '@/lib/errors';
 import type { Traffic } from '@/lib/traffic';
 import type { NetworkType } from '@/platform/types';
 
@@ -29,9 +29,14 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     return job !== undefined && !isOver(job);
   });
   let network = await platform.network.type();
+  let networkReports = 0;
   let backupRules: BackupRules | null = null;
   const upload = createUploader(services);
   const refreshesDue = new Set<string>();
+  /** By the file that they fetch. */
+  const downloads = new Map<string, Job>();
+  for (const job of board.all())
+    if (job.direction === 'download' && !isOver(job)) downloads.set(placeKey(job.remote), job);
 
   function holdOn(job: Job): string | null {
     const device = devices.state.getState().devices.find(({ id }) => id === job.remote.deviceId);
@@ -44,10 +49,8 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
   /** A batch refreshes its folder's listing now and then, and at once after its last file. */
   function announce({ remote }: Job): void {
     const folder = parentOf(remote.path);
-    const follows = (other: Job): boolean =>
-      (other.state === 'queued' || other.state === 'running') && parentOf(other.remote.path) === folder;
     const key = placeKey({ ...remote, path: folder });
-    if (!board.all().some(follows)) {
+    if (!scheduler.expects((other) => parentOf(other.remote.path) === folder)) {
       refreshesDue.delete(key);
       onUploaded(remote);
     } else if (!refreshesDue.has(key)) {
@@ -57,10 +60,11 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
   }
 
   async function onOver(job: Job): Promise<void> {
+    if (downloads.get(placeKey(job.remote)) === job) downloads.delete(placeKey(job.remote));
     if (job.direction === 'upload' && job.state === 'done') announce(job);
     if (job.direction === 'upload' && job.step !== 'none') await leftovers.add(job);
     if (isBackup(job)) {
-      const done = board.all().filter((other) => isBackup(other) && other.state === 'done');
+      const done = board.backups().filter((other) => other.state === 'done');
       for (const old of done.slice(0, -DONE_BACKUPS_SHOWN)) board.delete(old);
       return;
     }
@@ -80,6 +84,9 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     onOver,
     async perform(job, attempt) {
       if (job.direction === 'download') return download(services, job, attempt);
+      // A suspended app misses changes, and a timer or a broken socket can start a job before it hears of them.
+      if (isBackup(job)) await readNetwork();
+      throwIfCancelled(attempt.signal);
       await upload(job, attempt);
       if (isBackup(job)) await backupRules?.onStored(job);
     },
@@ -87,15 +94,18 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
 
   function onNetwork(type: NetworkType): void {
     network = type;
+    networkReports++;
     scheduler.disturb();
     scheduler.review();
     if (type !== 'none') leftovers.sweep();
   }
 
   async function readNetwork(): Promise<NetworkType> {
+    const reportsBefore = networkReports;
     const type = await platform.network.type();
-    if (type !== network) onNetwork(type);
-    return type;
+    // A change reported meanwhile is newer than this answer.
+    if (type !== network && networkReports === reportsBefore) onNetwork(type);
+    return network;
   }
 
   async function enqueue(jobs: Job[]): Promise<void> {
@@ -103,7 +113,7 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     try {
       await board.flush();
     } finally {
-      scheduler.review();
+      scheduler.admit(jobs);
     }
   }
 
@@ -167,15 +177,15 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
     async keep(entry) {
       if (entry.kind === 'folder') throw new AppError('invalid-input', 'Only files can be kept offline.');
       const key = placeKey(entry);
-      const earlier = board
-        .all()
-        .find((job) => job.direction === 'download' && !isOver(job) && placeKey(job.remote) === key);
-      if (earlier) {
+      const earlier = downloads.get(key);
+      if (earlier && !isOver(earlier)) {
         scheduler.retry(earlier);
         return earlier.id;
       }
       const id = platform.randomHex(8);
-      await enqueue([{ ...newJob(id, 'manual', entry, entry.sizeBytes ?? 0), direction: 'download', entry }]);
+      const job: Job = { ...newJob(id, 'manual', entry, entry.sizeBytes ?? 0), direction: 'download', entry };
+      downloads.set(key, job);
+      await enqueue([job]);
       return id;
     },
 
@@ -185,17 +195,17 @@ export async function openTransfers(services: Dependencies): Promise<Transfers &
         scheduler.review();
       },
       add(uploads) {
-        for (const { remote, totalBytes, original } of uploads) {
-          const job = newJob(platform.randomHex(8), 'backup', remote, totalBytes);
-          board.put({ ...job, direction: 'upload', name: nameOf(remote.path), original, step: 'none' });
-        }
-        scheduler.review();
+        const jobs = uploads.map(({ remote, totalBytes, original }): Job => ({
+          ...newJob(platform.randomHex(8), 'backup', remote, totalBytes),
+          direction: 'upload',
+          name: nameOf(remote.path),
+          original,
+          step: 'none',
+        }));
+        for (const job of jobs) board.put(job);
+        scheduler.admit(jobs);
       },
-      unfinished: () =>
-        board
-          .all()
-          .filter(isBackup)
-          .filter((job) => job.state !== 'done'),
+      unfinished: () => board.backups().filter((job) => job.state !== 'done'),
       withdraw: (ids) => drop(ids.flatMap((id) => board.get(id) ?? [])),
       network: readNetwork,
     },

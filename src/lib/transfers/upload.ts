@@ -1,64 +1,53 @@
-import PQueue from 'p-queue';
-
-import { childOf, parentOf, type Entry } from '@/lib/entry';
+import { parentOf, type Entry } from '@/lib/entry';
 import { AppError, hasCode, throwIfCancelled } from '@/lib/errors';
-import { numberedName } from '@/lib/files/names';
 import { deleteIfPresent, statIfPresent } from '@/lib/files/remote';
 
 import { scratchPathOf, WORK_FOLDER, type Attempt, type Services, type UploadJob } from './job';
+import { candidatePath, Naming } from './naming';
 import { probeResume } from './probe';
 import { sourceOf, stage, type Upload } from './staging';
-
-const MAX_CLASHES = 10_000;
-
-function candidatePath(job: UploadJob, number: number): string {
-  if (number > MAX_CLASHES) throw new AppError('exists', 'The folder holds too many files with this name.');
-  return childOf(parentOf(job.remote.path), numberedName(job.name, number));
-}
-
-async function makeFolders(upload: Upload, path: string): Promise<void> {
-  if (path === '/' || (await statIfPresent(upload.client, path, upload.attempt.signal))) return;
-  await makeFolders(upload, parentOf(path));
-  await upload.client.mkdir(path).catch((error: unknown) => {
-    if (!hasCode(error, 'exists')) throw error;
-  });
-}
-
-/** False where the name is taken. */
-async function moveIfFree({ client, job, attempt }: Upload, path: string): Promise<boolean> {
-  if (await statIfPresent(client, path, attempt.signal)) return false;
-  job.remote = { ...job.remote, path };
-  job.step = 'moving';
-  await attempt.save();
-  throwIfCancelled(attempt.signal);
-  try {
-    await client.rename(scratchPathOf(job, 'staged'), path, false);
-    return true;
-  } catch (error) {
-    if (hasCode(error, 'exists')) return false;
-    throw error;
-  }
-}
 
 /** Returns the function that makes one try of an upload. */
 export function createUploader(services: Services): (job: UploadJob, attempt: Attempt) => Promise<void> {
   const { platform, devices, content } = services;
   const { files } = platform;
   const resumesByDevice = new Map<string, boolean>();
-  // Servers check a name and take it in two steps, so two uploads must not do that at once.
-  const namingByDevice = new Map<string, PQueue>();
+  const naming = new Naming();
+  let underWay = 0;
 
-  function inTurn<T>({ job }: Upload, work: () => Promise<T>): Promise<T> {
-    const turns = namingByDevice.get(job.remote.deviceId) ?? new PQueue({ concurrency: 1 });
-    namingByDevice.set(job.remote.deviceId, turns);
-    return turns.add(work);
+  async function makeFolders(upload: Upload, path: string): Promise<void> {
+    if (path === '/') return;
+    await naming.inTurn(upload.job, path, async () => {
+      if (await statIfPresent(upload.client, path, upload.attempt.signal)) return;
+      await makeFolders(upload, parentOf(path));
+      await upload.client.mkdir(path).catch((error: unknown) => {
+        if (!hasCode(error, 'exists')) throw error;
+      });
+    });
   }
 
-  async function canResume({ client, job, attempt }: Upload): Promise<boolean> {
+  /** One request shows both that the folder is there and how much room it has. A backup makes its own folders. */
+  async function freeBytesInFolder(upload: Upload): Promise<number | null> {
+    const { client, job, attempt } = upload;
+    const folder = parentOf(job.remote.path);
+    try {
+      return (await client.capacity(folder)).freeBytes;
+    } catch (error) {
+      // Some devices answer "forbidden" for what is missing, which a `stat` tells apart.
+      if (!hasCode(error, 'not-found', 'forbidden')) throw error;
+    }
+    if (job.original) await makeFolders(upload, folder);
+    else if (!(await statIfPresent(client, folder, attempt.signal))) {
+      throw new AppError('not-found', 'The folder is no longer on the device.');
+    }
+    return (await client.capacity(folder)).freeBytes;
+  }
+
+  async function canResume({ client, job, attempt }: Upload, isFirstTry: boolean): Promise<boolean> {
     const probe = scratchPathOf(job, 'probe');
     const known = resumesByDevice.get(job.remote.deviceId);
     // A kill may have cut this job's own probe short.
-    if (known !== undefined) await deleteIfPresent(client, probe, false);
+    if (known !== undefined && !isFirstTry) await deleteIfPresent(client, probe, false);
     const resumes = known ?? (await probeResume(client, probe, attempt.signal));
     resumesByDevice.set(job.remote.deviceId, resumes);
     return resumes;
@@ -96,28 +85,49 @@ export function createUploader(services: Services): (job: UploadJob, attempt: At
     return hasSameBytes(upload, await statIfPresent(client, job.remote.path, attempt.signal));
   }
 
-  return async (job, attempt) => {
+  /** False where the name is taken. */
+  async function moveIfFree(upload: Upload, path: string): Promise<boolean> {
+    const { client, job, attempt } = upload;
+    if (await statIfPresent(client, path, attempt.signal)) return false;
+    job.remote = { ...job.remote, path };
+    job.step = 'moving';
+    await attempt.save();
+    throwIfCancelled(attempt.signal);
+    try {
+      await client.rename(scratchPathOf(job, 'staged'), path, false);
+      return true;
+    } catch (error) {
+      // A request is sent again where its connection closed without a word, so the refusal may be of a second move.
+      if (hasCode(error, 'exists', 'not-found') && (await hasLanded(upload))) return true;
+      if (hasCode(error, 'exists')) return false;
+      throw error;
+    }
+  }
+
+  async function send(job: UploadJob, attempt: Attempt): Promise<void> {
     const upload = { platform, client: await devices.client(job.remote), job, attempt };
-    const folder = parentOf(job.remote.path);
+    const isFirstTry = job.step === 'none';
     if (await hasLanded(upload)) {
       job.step = 'none';
       return;
     }
+    const freeBytes = await freeBytesInFolder(upload);
     if (job.original) {
-      await inTurn(upload, () => makeFolders(upload, folder));
       const path = await findEarlierBackup(upload);
       if (path !== null) {
         job.remote = { ...job.remote, path };
         return;
       }
-    } else if (!(await statIfPresent(upload.client, folder, attempt.signal))) {
-      throw new AppError('not-found', 'The folder is no longer on the device.');
     }
-    await stage(upload, () => canResume(upload));
-    await inTurn(upload, async () => {
-      let number = 0;
-      while (!(await moveIfFree(upload, candidatePath(job, number)))) number++;
-    });
+    await stage(upload, freeBytes, () => canResume(upload, isFirstTry));
+    await naming.claim(job, (path) => moveIfFree(upload, path));
     job.step = 'none';
+  }
+
+  return (job, attempt) => {
+    underWay++;
+    return send(job, attempt).finally(() => {
+      if (--underWay === 0) naming.forget();
+    });
   };
 }

@@ -1,4 +1,5 @@
 import { renameSync, rmSync, statSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { hashOf, hashOfFile, MIB, noise, transferWorlds } from '../../support/transfers';
 import { until } from '../../support/until';
@@ -201,4 +202,60 @@ test('a batch is listed in the end, without a listing for each file', async () =
   await world.engine.transfers.upload(files, world.place('/Share'), 'manual');
   await until(() => folder.state.getState().entries?.length === 40);
   expect(requests('PROPFIND').filter(({ headers }) => headers.depth === '1').length).toBeLessThan(12);
+});
+
+test('a batch of one name takes five requests a file, and a name that is freed afterwards is used again', async () => {
+  const world = await start();
+  const files = Array.from({ length: 30 }, (_, index) => world.simulate.file({ name: 'a.txt', bytes: `${index}` }));
+  const ids = await world.engine.transfers.upload(files, world.place('/Share'), 'manual');
+  await Promise.all(ids.map((id) => world.engine.transfers.settled(id)));
+  expect(new Set(onDevice().map(textOf)).size).toBe(30);
+  expect(world.device.requests.filter(({ headers }) => headers.depth !== '1').length).toBeLessThan(30 * 5 + 5);
+
+  rmSync(disk('a.txt'));
+  await world.engine.transfers.settled(await upload('a.txt', 'again'));
+  expect(textOf('a.txt')).toBe('again');
+});
+
+test('names that a device may take for the same are not moved into place at once', async () => {
+  const world = await start();
+  let moving = 0;
+  let most = 0;
+  world.device.set({
+    async intercept({ method }) {
+      if (method !== 'MOVE') return;
+      most = Math.max(most, ++moving);
+      await sleep(100);
+      moving--;
+    },
+  });
+  const ids = await Promise.all(['\u00e9.txt', '\u00c9.TXT', 'e\u0301.txt'].map((name) => upload(name, name)));
+  await Promise.all(ids.map((id) => world.engine.transfers.settled(id)));
+  expect(most).toBe(1);
+});
+
+test.each([404, 412])('a move whose reply is lost, and whose repeat gets %i, makes no second copy', async (status) => {
+  const world = await start();
+  world.device.set({
+    intercept: ({ method, path }, response) => {
+      if (method !== 'MOVE') return false;
+      if (onDevice().includes('a.txt')) {
+        world.device.set({ intercept: null });
+        response.writeHead(status).end();
+      } else {
+        renameSync(world.device.tree.diskPath(path), disk('a.txt'));
+        response.destroy();
+      }
+      return true;
+    },
+  });
+  await world.engine.transfers.settled(await upload('a.txt', 'once'));
+  expect(onDevice()).toEqual(['a.txt']);
+});
+
+test('an upload to a folder that is gone says so, and sends nothing', async () => {
+  const world = await start();
+  const id = await upload('a.txt', 'x', '/Share/Gone');
+  await expect(world.engine.transfers.settled(id)).rejects.toThrow('The folder is no longer on the device.');
+  expect(requests('PUT')).toEqual([]);
 });

@@ -45,6 +45,7 @@ module.exports = defineConfig([
   },
   expo,
   { files: ['*.js', 'modules/**/*.js', 'tools/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['tools/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['{app,src,modules,tools}/**/*.{ts,tsx}'],

@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createNodePlatform, type NodePlatform } from '../../tools/node/platform';
 import { startDevice } from '../../tools/stand-in/device';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { openSettings } from '@/lib/settings/settings';
 import { checkFormat } from '@/lib/storage/record';

@@ -51,16 +51,11 @@ export class Opener {
     return opened;
   }
 
-  /** Where the listing gives no size, the cache or a one-byte read does. */
+  /** Where the listing gives no size, the cache or the device does. */
   async sized(entry: Entry): Promise<SizedEntry> {
-    let sizeBytes = entry.sizeBytes ?? this.parts.context.cache.find(placeKey(entry), entry)?.sizeBytes ?? null;
-    if (sizeBytes === null) {
-      const reply = await (await this.parts.devices.client(entry)).read(entry.path, { start: 0, end: 1 });
-      reply.body.close();
-      sizeBytes = reply.version.sizeBytes;
-    }
-    if (sizeBytes === null) throw new AppError('malformed', 'The device does not say how large this file is.');
-    return { ...entry, sizeBytes };
+    const { context, devices } = this.parts;
+    const known = entry.sizeBytes ?? context.cache.find(placeKey(entry), entry)?.sizeBytes;
+    return { ...entry, sizeBytes: known ?? (await (await devices.client(entry)).sizeOf(entry.path)) };
   }
 
   /** The version to open. The device is asked first only where the listing cannot decide. */

@@ -40,7 +40,8 @@ export async function openSettings(keyValues: KeyValues): Promise<Settings> {
       save(analyticsOptOut ? { analyticsOptOut, cacheHits: 0, savedBytes: 0 } : { analyticsOptOut }),
     countUsage(hits, savedBytes) {
       const now = state.getState();
-      if (!now.analyticsOptOut) state.setState({ cacheHits: now.cacheHits + hits, savedBytes: now.savedBytes + savedBytes });
+      if (!now.analyticsOptOut)
+        state.setState({ cacheHits: now.cacheHits + hits, savedBytes: now.savedBytes + savedBytes });
     },
     flush: () => save({}),
   };

@@ -4,7 +4,7 @@ import { SCRATCH_PREFIX } from '@/lib/files/names';
 import type { Connection } from '@/lib/net/types';
 import { createChanges } from './changes';
 import { readEntry, readListing, readResource } from './listing';
-import { readRange } from './read';
+import { createRangeReader, readSize } from './read';
 import { Session, ShareRefusal, targetOf } from './session';
 import type { Capacity, DeviceClient } from './types';
 import { parseByteCount } from './values';
@@ -45,13 +45,16 @@ export function createDeviceClient(connection: Connection, login: Login, onLogin
     return { freeBytes, capacityBytes: freeBytes === null || usedBytes === null ? null : freeBytes + usedBytes };
   }
 
+  const readRange = createRangeReader(session, stat);
+
   return {
     list: async (path, signal) => (await listAll(path, signal)).filter((entry) => !isScratch(entry)),
     listScratch: async (folder) => (await listAll(folder)).filter(isScratch).map(({ path }) => path),
     stat,
     capacity,
     read: (path, range, signal) =>
-      readRange(session, path, range, signal).catch((error: unknown) => explain(error, path, signal)),
+      readRange(path, range, signal).catch((error: unknown) => explain(error, path, signal)),
+    sizeOf: (path) => readSize(session, path).catch((error: unknown) => explain(error, path)),
     ...createChanges(session, { stat, capacity }),
     keepWarm: (count) => connection.keepWarm(count),
   };

@@ -10,6 +10,7 @@ export interface ByteRange {
 /**
  * What the device really sent, which may differ from what was asked: a shorter range, or, from a server that
  * ignores Range, the whole file. `version.sizeBytes` is the file's total length, where the reply states it.
+ * Where the reply has neither an ETag nor a date to rely on, the version is the one that the device lists just then.
  */
 export interface ReadReply {
   start: number;
@@ -42,6 +43,8 @@ export interface DeviceClient {
   stat(path: string, signal?: AbortSignal): Promise<Entry>;
   /** The body may stall for 3 s. A range past the file's end throws `changed`. */
   read(path: string, range: ByteRange, signal?: AbortSignal): Promise<ReadReply>;
+  /** For a file that is listed without a size. From a device that states it nowhere, this reads the whole file. */
+  sizeOf(path: string): Promise<number>;
   /** A bare PUT, which replaces what is there. */
   write(path: string, source: FileSlice | Uint8Array, options?: WriteOptions): Promise<void>;
   /** Throws `exists` where the server says that the name is taken. */

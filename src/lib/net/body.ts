@@ -38,17 +38,19 @@ export class ReplyBody implements Body {
   private left: number;
   private chunks: 'none' | 'first' | 'more';
   private timeoutMs: number;
+  private readonly patience: number;
   private reading = false;
   private ended = false;
   /** Once set, every read throws it. */
   private failure: unknown = null;
 
   constructor(private readonly source: BodySource) {
-    const { request, head } = source;
+    const { request, head, pool } = source;
     const length = lengthOf(request.method, head);
     this.left = length === 'chunked' ? 0 : length;
     this.chunks = length === 'chunked' ? 'first' : 'none';
-    this.timeoutMs = request.stallTimeoutMs ?? STALL_TIMEOUT_MS;
+    this.patience = pool.patience;
+    this.timeoutMs = Math.min((request.stallTimeoutMs ?? Infinity) * this.patience, STALL_TIMEOUT_MS);
     if (length === 0) this.end(true);
     else request.signal?.addEventListener('abort', this.close);
   }
@@ -74,6 +76,7 @@ export class ReplyBody implements Body {
   readonly close = (): void => {
     if (this.ended || this.failure) return;
     this.failure = new AppError('cancelled');
+    this.source.pool.abandonedAt = Date.now();
     if (this.reading || this.left > DRAIN_BYTES) this.end(false);
     else void this.drain();
   };
@@ -85,7 +88,10 @@ export class ReplyBody implements Body {
       return await read();
     } catch (error) {
       const stalled = isIoError(error, 'timeout');
-      if (stalled && !this.failure) this.source.onStall();
+      if (stalled && !this.failure) {
+        this.source.pool.patience = this.patience * 2;
+        this.source.onStall();
+      }
       this.failure ??= stalled || isIoError(error, 'closed') ? new AppError('interrupted') : error;
       this.end(false);
       throw this.failure;
@@ -159,6 +165,7 @@ export class ReplyBody implements Body {
     this.ended = true;
     const { pool, link, head, request } = this.source;
     request.signal?.removeEventListener('abort', this.close);
+    if (complete) pool.patience = 1;
     if (complete && head.keepAlive && link.wire.buffered === 0) pool.release(link);
     else pool.discard(link);
   }

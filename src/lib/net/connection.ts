@@ -3,7 +3,9 @@ import { Delivery } from './delivery';
 import type { Pool } from './pool';
 import { race, type Contender } from './race';
 import { Routes } from './routes';
-import type { Connection, ConnectionOptions, NetPlatform, RouteName } from './types';
+import type { Connection, ConnectionOptions, HttpReply, HttpRequest, NetPlatform, RouteName } from './types';
+
+const BUSY_STATUSES = [429, 503];
 
 function probe(pool: Pool): Contender<Pool> {
   return async ({ signal }) => {
@@ -27,6 +29,18 @@ export function createConnection(platform: NetPlatform, options: ConnectionOptio
       } catch (error) {
         if (!repeatable || pools === routes.pools || hasCode(error, 'cancelled')) throw error;
       }
+    }
+  }
+
+  async function deliver(request: HttpRequest): Promise<HttpReply> {
+    for (let tries = 0; ; tries++) {
+      const reply = await acrossResets(request.repeatable ?? false, () =>
+        new Delivery(platform, routes, request, options.authorization).run(),
+      );
+      const delay = request.busyDelaysMs?.[tries];
+      if (delay === undefined || !BUSY_STATUSES.includes(reply.status)) return reply;
+      reply.body.close();
+      await platform.sleep(delay);
     }
   }
 
@@ -56,10 +70,7 @@ export function createConnection(platform: NetPlatform, options: ConnectionOptio
   }
 
   return {
-    request: (request) =>
-      acrossResets(request.repeatable ?? false, () =>
-        new Delivery(platform, routes, request, options.authorization).run(),
-      ),
+    request: deliver,
     reach,
     keepWarm(count) {
       const claim = { count };

@@ -10,6 +10,8 @@ import type { HttpReply, HttpRequest, NetPlatform } from './types';
 
 /** After a stall, how long the other route may take to connect before the stalled one is tried too. */
 const HEAD_START_MS = 1000;
+/** How long a silent request may still take once its route has refused a new connection too. */
+const GRACE_MS = 3000;
 const REQUEST_TIMEOUT = 408;
 
 interface Answer {
@@ -23,6 +25,7 @@ export class Delivery {
   private readonly choice;
   /** The route on which a reused connection went silent. It may be that connection alone that is dead. */
   private doubted: Pool | null = null;
+  private giveUpAt = Infinity;
 
   constructor(
     private readonly platform: NetPlatform,
@@ -76,7 +79,10 @@ export class Delivery {
 
   private async attemptAfresh(turn: Turn): Promise<Answer> {
     if (!this.doubted) throw new AppError('interrupted');
-    const answer = await this.attempt(this.doubted, turn, true);
+    const answer = await this.attempt(this.doubted, turn, true).catch((error: unknown) => {
+      this.giveUpAt = Date.now() + GRACE_MS;
+      throw error;
+    });
     answer.pool.dropIdle();
     return answer;
   }
@@ -103,6 +109,9 @@ export class Delivery {
 
     const hangUp = (): void => pool.discard(link);
     const exchange = new Exchange(link.wire, request, () => {
+      const now = Date.now();
+      if (pool === this.doubted && now >= this.giveUpAt && now - pool.heardAt > GRACE_MS)
+        throw new AppError('unreachable');
       if (link.reused) this.doubted ??= pool;
       turn.callNext();
     });

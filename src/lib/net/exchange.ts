@@ -42,7 +42,7 @@ export class Exchange {
   private sentAt: number | null = null;
   private over = false;
 
-  /** `onSilence` is called whenever 2 s pass without a reply. */
+  /** `onSilence` is called whenever 2 s pass without a reply, and may throw to give up. */
   constructor(
     private readonly wire: Wire,
     private readonly request: HttpRequest,

@@ -32,6 +32,10 @@ interface Waiter {
 export class Pool {
   /** When a connection last received something. */
   heardAt = 0;
+  /** When a reply was last given up halfway. The device may count its connection for a moment longer. */
+  abandonedAt = 0;
+  /** Multiplies the time that a body may stall. It grows with each stall, as a disk may be spinning up. */
+  patience = 1;
   closed = false;
   private readonly links = new Set<Link>();
   private readonly idle: Link[] = [];
@@ -141,7 +145,7 @@ export class Pool {
       else this.offer(link);
     } catch (error) {
       if (hasCode(error, 'not-secure')) this.dropIdle();
-      if (hasCode(error, 'unreachable') && this.isServing()) {
+      if (hasCode(error, 'unreachable') && (this.isServing() || Date.now() - this.abandonedAt < REDIAL_PAUSE_MS)) {
         // The link is saturated or the device allows no more connections: wait for a freed one, and try again.
         await this.platform.sleep(REDIAL_PAUSE_MS);
       } else {

@@ -40,8 +40,10 @@ export interface HttpRequest extends SendOptions {
   repeatable?: boolean;
   /** How long the reply's head may take. 30 s unless given. */
   replyTimeoutMs?: number;
-  /** How long the body may stall. 30 s unless given. */
+  /** How long the body may stall, 30 s unless given. It is longer on a route whose last reply stalled. */
   stallTimeoutMs?: number;
+  /** The pauses before asking again after a 429 or 503, which is how servers cap one client's connections. */
+  busyDelaysMs?: number[];
 }
 
 /**

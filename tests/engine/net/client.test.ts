@@ -1,6 +1,6 @@
 import { SCRATCH_PREFIX } from '@/lib/files/names';
 
-import { http, multistatus, readAll, resource, scripted } from './scripted';
+import { chunked, http, multistatus, readAll, resource, scripted } from './scripted';
 
 const FOLDER = (href) => http(207, {}, multistatus(resource(href, '<D:resourcetype><D:collection/></D:resourcetype>')));
 const BASIC = { 'WWW-Authenticate': 'Basic realm="device"' };
@@ -91,7 +91,7 @@ test.each([
 });
 
 describe('read', () => {
-  const partial = (range, body, headers = {}) => http(206, { 'Content-Range': range, ...headers }, body);
+  const partial = (range, body, headers = {}) => http(206, { 'Content-Range': range, ETag: 'v1', ...headers }, body);
   const read = (reply, start = 10, end = 20) => scripted(reply).client.read('/a', { start, end });
 
   test('asks for the exact bytes, uncompressed, past 4 GiB', async () => {
@@ -112,8 +112,8 @@ describe('read', () => {
   test.each([
     ['a shorter range', partial('bytes 10-11/99', 'ab'), { start: 10, end: 12, version: { sizeBytes: 99 } }],
     ['an unknown total', partial('bytes 10-11/*', 'ab'), { start: 10, end: 12, version: { sizeBytes: null } }],
-    ['S5: the whole file', http(200, {}, 'abc'), { start: 0, end: 3, version: { sizeBytes: 3 } }],
-    ['the whole file, unsized', http(200, { 'Transfer-Encoding': 'chunked' }), { start: 0, end: null }],
+    ['S5: the whole file', http(200, { ETag: 'v1' }, 'abc'), { start: 0, end: 3, version: { sizeBytes: 3 } }],
+    ['the whole file, unsized', http(200, { 'Transfer-Encoding': 'chunked', ETag: 'v1' }), { start: 0, end: null }],
   ])('reports %s', async (_, reply, expected) => {
     expect(await read(reply)).toMatchObject(expected);
   });
@@ -131,8 +131,22 @@ describe('read', () => {
   });
 
   test('S4: an empty file reads as empty where its range is refused', async () => {
-    const reply = await read((request) => http(request.includes('Range:') ? 416 : 200), 0, 100);
+    const reply = await read((request) => http(request.includes('Range:') ? 416 : 200, { ETag: 'v1' }), 0, 100);
     expect(reply).toMatchObject({ start: 0, end: 0, version: { sizeBytes: 0 } });
+  });
+});
+
+describe('sizeOf', () => {
+  const ranged = (total) => http(206, { 'Content-Range': `bytes 0-0/${total}` }, 'a');
+  const unsized = http(200, { 'Transfer-Encoding': 'chunked' }, chunked('abcde', 2));
+
+  test.each([
+    ["a range's total", ranged(5), null],
+    ["the whole file's length", ranged('*'), http(200, {}, 'abcde')],
+    ['counting', unsized, unsized],
+  ])('finds the size by %s', async (_, toRange, toWhole) => {
+    const { client } = scripted((request) => (request.includes('Range:') ? toRange : toWhole));
+    expect(await client.sizeOf('/a')).toBe(5);
   });
 });
 

@@ -203,6 +203,14 @@ describe('routes', () => {
     expect(device.connections.total).toBe(2);
   });
 
+  test('a silent route that takes no new connection either is given up before the reply timeout', async () => {
+    const { connection, client } = connect([local]);
+    await listsFilm(client);
+    local.stall();
+    const request = connection.request({ method: 'GET', target: '', repeatable: true, replyTimeoutMs: 3_600_000 });
+    await expect(request).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
   test('no reply in time is unreachable', async () => {
     device.set({ intercept: () => true });
     const request = connect([device]).connection.request({ method: 'GET', target: '', replyTimeoutMs: 50 });

@@ -48,11 +48,14 @@ async function sendPiece(upload: Upload, offset: number, length: number): Promis
     },
   );
   await checkSource(upload);
-  // This also guards the next piece, for which Apache would fill a missing file with zeros.
-  if ((await statIfPresent(client, staged, attempt.signal))?.sizeBytes !== offset + length) {
-    await deleteIfPresent(client, staged, false);
-    throw new AppError('device-error', 'The device did not store the whole file.');
-  }
+}
+
+/** Throws unless the staged file has this size. */
+export async function checkStaged({ client, job, attempt }: Upload, sizeBytes: number): Promise<void> {
+  const staged = scratchPathOf(job, 'staged');
+  if ((await statIfPresent(client, staged, attempt.signal))?.sizeBytes === sizeBytes) return;
+  await deleteIfPresent(client, staged, false);
+  throw new AppError('device-error', 'The device did not store the whole file.');
 }
 
 /** They would keep the disk full. nginx leaves one of its own, under the staged name with a number added. */
@@ -63,7 +66,7 @@ async function deleteFragments({ client, job }: Upload): Promise<void> {
   }
 }
 
-/** Leaves a whole copy on the device under the job's scratch name. */
+/** Sends the whole file to the job's scratch name. What arrived is still to be checked with `checkStaged`. */
 export async function stage(
   upload: Upload,
   freeBytes: number | null,
@@ -85,6 +88,8 @@ export async function stage(
       const length = Math.min(offset === 0 ? FIRST_PIECE_BYTES : PIECE_BYTES, totalBytes - offset);
       await sendPiece(upload, offset, length);
       offset += length;
+      // For the next piece, Apache would fill a missing file with zeros.
+      if (offset < totalBytes) await checkStaged(upload, offset);
     }
   } catch (error) {
     if (hasCode(error, 'device-full')) {

@@ -5,7 +5,7 @@ import { deleteIfPresent, statIfPresent } from '@/lib/files/remote';
 import { scratchPathOf, WORK_FOLDER, type Attempt, type Services, type UploadJob } from './job';
 import { candidatePath, Naming } from './naming';
 import { probeResume } from './probe';
-import { sourceOf, stage, type Upload } from './staging';
+import { checkStaged, sourceOf, stage, type Upload } from './staging';
 
 /** Returns the function that makes one try of an upload. */
 export function createUploader(services: Services): (job: UploadJob, attempt: Attempt) => Promise<void> {
@@ -88,7 +88,11 @@ export function createUploader(services: Services): (job: UploadJob, attempt: At
   /** False where the name is taken. */
   async function moveIfFree(upload: Upload, path: string): Promise<boolean> {
     const { client, job, attempt } = upload;
-    if (await statIfPresent(client, path, attempt.signal)) return false;
+    const [other] = await Promise.all([
+      statIfPresent(client, path, attempt.signal),
+      checkStaged(upload, job.totalBytes),
+    ]);
+    if (other) return false;
     job.remote = { ...job.remote, path };
     job.step = 'moving';
     await attempt.save();

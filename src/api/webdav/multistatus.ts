@@ -1,8 +1,7 @@
-import { DecodeUTF8 } from 'fflate';
+import { XmlDecoder } from '@/api/xml-encoding';
 import { XmlReader, type XmlHandler } from '@/api/xml-reader';
 import { badXml, type Tag } from '@/api/xml-tags';
 import { AppError, hasCode } from '@/lib/errors';
-import { NO_BYTES } from '@/lib/net/bytes';
 import { decodeBody } from '@/lib/net/decode';
 import type { HttpReply } from '@/lib/net/types';
 
@@ -49,6 +48,8 @@ class MultistatusHandler implements XmlHandler {
   /** The resource as it was before the open `propstat`, whose status may come first or last. */
   private before = this.resource;
   private propertyStatus = 200;
+  /** One response may give a status for several resources. */
+  private readonly earlierHrefs: string[] = [];
   /** The depth of the element that is being passed over. */
   private skipping = Infinity;
 
@@ -83,19 +84,26 @@ class MultistatusHandler implements XmlHandler {
     } else if (depth === 3) {
       if (name === 'status') this.propertyStatus = statusOf(text);
     } else if (depth === 2) {
-      if (name === 'href') resource.href = text.trim();
-      else if (name === 'status') resource.status = statusOf(text);
+      if (name === 'href') {
+        if (resource.href !== '') this.earlierHrefs.push(resource.href);
+        resource.href = text.trim();
+      } else if (name === 'status') resource.status = statusOf(text);
       else if (name === 'propstat' && this.propertyStatus >= 300) this.resource = this.before;
     } else if (depth === 1) this.finishResource();
     else if (depth === 5 && name === 'collection') resource.isCollection = true;
   }
 
   private finishResource(): void {
-    if (this.resource.href === '') throw badXml();
+    while (this.earlierHrefs.length > 0) this.report({ ...this.resource, href: this.earlierHrefs.pop() as string });
+    this.report(this.resource);
+    this.resource = blank();
+  }
+
+  private report(resource: Resource): void {
+    if (resource.href === '') throw badXml();
     // The folder itself is one of the resources.
     if (this.count++ > MAX_ENTRIES) throw new AppError('too-large', 'This folder holds more than 250,000 items.');
-    this.onResource(this.resource);
-    this.resource = blank();
+    this.onResource(resource);
   }
 }
 
@@ -104,7 +112,7 @@ export async function readMultistatus(reply: HttpReply, onResource: (resource: R
   const handler = new MultistatusHandler(onResource);
   const reader = new XmlReader(handler);
   let sinceLastEntry = 0;
-  const decoder = new DecodeUTF8((text) => {
+  const decoder = new XmlDecoder((text) => {
     const { count } = handler;
     reader.push(text);
     sinceLastEntry = handler.count === count ? sinceLastEntry + text.length : 0;
@@ -112,7 +120,7 @@ export async function readMultistatus(reply: HttpReply, onResource: (resource: R
   });
   try {
     await decodeBody(reply, MAX_REPLY_BYTES, (bytes) => decoder.push(bytes));
-    decoder.push(NO_BYTES, true);
+    decoder.end();
     reader.end();
   } catch (error) {
     if (reply.status === 207 || handler.started || !hasCode(error, 'malformed')) throw error;

@@ -238,3 +238,22 @@ describe('limits', () => {
     await expect(list(xml)).rejects.toThrow(/declares its own entities/);
   });
 });
+
+test.each([
+  ['ISO-8859-1', (xml) => Buffer.from(xml.replace('?>', " encoding='ISO-8859-1'?>"), 'latin1'), 'é.txt'],
+  ['UTF-16LE', (xml) => Buffer.from(`\ufeff${xml}`, 'utf16le'), 'é😀.txt'],
+  ['UTF-16BE', (xml) => Buffer.from(`\ufeff${xml}`, 'utf16le').swap16(), 'é😀.txt'],
+])('a listing in %s is read, however it is split', async (_, encode, name) => {
+  for (const splits of [[1], [3], [Infinity]]) {
+    expect(namesOf(await list(encode(multistatus(SELF, resource(`/dav/A/${name}`))), '/A', { splits }))).toEqual([
+      name,
+    ]);
+  }
+});
+
+test('a response that names several resources lists each', async () => {
+  const locked =
+    '<D:response><D:href>/dav/A/a/</D:href><D:href>/dav/A/b/</D:href>' +
+    '<D:status>HTTP/1.1 403 Forbidden</D:status></D:response>';
+  expect(namesOf(await list(multistatus(SELF, locked)))).toEqual(['a', 'b']);
+});

@@ -16,23 +16,24 @@ async function readHead(client: DeviceClient, entry: Entry): Promise<Uint8Array>
   let filled = 0;
   while (filled < head.length) {
     const { start, version, body } = await client.read(entry.path, { start: filled, end: head.length });
+    let at = start;
     try {
-      // Some servers name a version one way in listings and another way in replies, so the listing's word decides.
-      if (!sameVersion(entry, version) && !sameVersion(entry, await client.stat(entry.path))) {
-        throw new AppError('changed');
-      }
-      let at = start;
       while (at < head.length) {
         const bytes = await body.read(head.length - at);
         if (bytes.length === 0) break;
         head.set(bytes, at);
         at += bytes.length;
       }
-      if (at <= filled || at === version.sizeBytes) return head.slice(0, Math.max(at, filled));
-      filled = at;
     } finally {
       body.close();
     }
+    // Some servers name a version one way in listings and another way in replies, so the listing's word decides.
+    // It is asked only now, since the device may allow no connection beside the reply's.
+    if (!sameVersion(entry, version) && !sameVersion(entry, await client.stat(entry.path))) {
+      throw new AppError('changed');
+    }
+    if (at <= filled || at === version.sizeBytes) return head.slice(0, Math.max(at, filled));
+    filled = at;
   }
   return head;
 }

@@ -33,7 +33,13 @@ export function targetOf(path: string, isFolder: boolean): string {
 }
 
 function propfindRequest({ target, depth, query, signal }: Propfind): HttpRequest {
-  const headers = { Depth: String(depth), 'Content-Type': 'application/xml; charset=utf-8', 'Accept-Encoding': 'gzip' };
+  // One entry's reply costs more to inflate than to carry.
+  const encoding = depth === 0 ? 'identity' : 'gzip';
+  const headers = {
+    Depth: String(depth),
+    'Content-Type': 'application/xml; charset=utf-8',
+    'Accept-Encoding': encoding,
+  };
   return { method: 'PROPFIND', target, headers, body: QUERIES[query], repeatable: true, signal };
 }
 

@@ -2,7 +2,7 @@ import type { UsageKind } from '@/lib/content/types';
 import { sameVersion, type Version } from '@/lib/entry';
 import type { Platform } from '@/platform/types';
 
-import { BLOCK_BYTES, isWhole, spanToEvict, toBlocks, type Item, type Span } from './item';
+import { BLOCK_BYTES, isWhole, rangeNamed, spanToEvict, toBlocks, type Item, type Span } from './item';
 import type { Ledger } from './ledger';
 
 const UNVIEWED_SHARE = 0.1;
@@ -27,7 +27,7 @@ export class Cache {
   }
 
   pathOf(item: Item, span?: Span): string {
-    return `${this.folder}/${item.id}${span ? `/${span.start}` : (item.suffix ?? '')}`;
+    return `${this.folder}/${item.id}${span ? `/${span.name}` : (item.suffix ?? '')}`;
   }
 
   find(key: string, version: Version): Item | undefined {
@@ -203,13 +203,21 @@ export class Cache {
     const spans: Span[] = [];
     let diskBytes = found.length > 0 ? BLOCK_BYTES : 0;
     let heldBytes = 0;
-    const starts = found.map((file) => ({ file, start: Number(file.name) || 0 })).sort((a, b) => a.start - b.start);
-    for (const { file, start } of starts) {
+    const named = found.map((file) => ({ file, ...rangeNamed(file.name) })).sort((a, b) => a.start - b.start);
+    for (const { file, start, end: askedEnd } of named) {
       const length = file.sizeBytes;
       const end = start + length;
       const free = start >= (spans[spans.length - 1]?.end ?? 0);
-      if (file.name === String(start) && length > 0 && free && end <= (item.sizeBytes ?? 0)) {
-        spans.push({ start, length, end, diskBytes: toBlocks(length), usedAt: file.modifiedAt, users: 0 });
+      if (length > 0 && free && end <= askedEnd) {
+        spans.push({
+          name: file.name,
+          start,
+          length,
+          end,
+          diskBytes: toBlocks(length),
+          usedAt: file.modifiedAt,
+          users: 0,
+        });
         diskBytes += toBlocks(length);
         heldBytes += length;
       } else await this.remove(`${this.pathOf(item)}/${file.name}`);

@@ -28,8 +28,9 @@ export interface Item extends Version {
   edges?: [headEnd: number, tailStart: number];
 }
 
-/** A run of a stream's bytes in one file, which is named after `start`. */
+/** A run of a stream's bytes in one file, named `START-END` after the range that was asked for. */
 export interface Span {
+  name: string;
   start: number;
   length: number;
   /** Where it will end once its fetch is over. */
@@ -44,6 +45,12 @@ export const BLOCK_BYTES = 4096;
 
 export function toBlocks(bytes: number): number {
   return Math.ceil(bytes / BLOCK_BYTES) * BLOCK_BYTES;
+}
+
+/** Empty for a name that is no span's. */
+export function rangeNamed(name: string): { start: number; end: number } {
+  const [, start = 0, end = 0] = /^(\d+)-(\d+)$/.exec(name) ?? [];
+  return { start: Number(start), end: Number(end) };
 }
 
 export function isWhole(item: Item): boolean {

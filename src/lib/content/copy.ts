@@ -33,18 +33,18 @@ export async function copyTo(
   offline: OfflineShelf,
   entry: SizedEntry,
   target: string,
-  { signal, onProgress }: CopyOptions,
+  { fresh, signal, onProgress }: CopyOptions,
 ): Promise<void> {
   const { cache, platform } = context;
   const { sizeBytes } = entry;
   const found = cache.find(placeKey(entry), entry);
-  const item = found && (isVersioned(entry) || cache.isHeld(found)) ? found : undefined;
+  const item = found && (isVersioned(entry) || (!fresh && cache.isHeld(found))) ? found : undefined;
   const source = context.sourceOf(entry, item ?? {});
   if (item) cache.hold(item);
   try {
     const kept = offline.find(entry);
     let runs: Local[] = [];
-    if (kept && sameVersion(kept.entry, entry))
+    if (kept && sameVersion(kept.entry, entry) && (isVersioned(entry) || !fresh))
       runs = [{ start: 0, end: sizeBytes, path: offline.pathOf(kept), cached: false }];
     else if (item) runs = await cachedRuns(context, item);
 

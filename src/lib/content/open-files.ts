@@ -47,7 +47,12 @@ export class OpenFiles {
     const { cache } = this.context;
     const key = placeKey(entry);
     const kind = entry.kind === 'image' || entry.kind === 'video' || entry.kind === 'audio' ? entry.kind : 'document';
-    const item = cache.find(key, entry) ?? cache.create(key, entry, kind, suffix);
+    let item = cache.find(key, entry);
+    if (!item) {
+      item = cache.create(key, entry, kind, suffix);
+      // Once the index knows the item, a kill loses none of its bytes: the next start finds them on disk.
+      cache.ledger.flush().catch(() => undefined);
+    }
     const known = this.uses.get(item);
     if (!known) cache.hold(item);
     const use = known ?? { file: open(item), leases: 0 };

@@ -1,6 +1,6 @@
 import type { Devices } from '@/lib/devices/types';
 import { extensionOf, isStreamed, isVersioned, placeKey, sameVersion, type Entry } from '@/lib/entry';
-import { AppError, isWithdrawn, throwIfCancelled, toAppError } from '@/lib/errors';
+import { AppError, hasCode, isWithdrawn, throwIfCancelled, toAppError } from '@/lib/errors';
 import type { OfflineShelf } from '@/lib/offline/types';
 import type { Playable, StreamServer } from '@/lib/stream/server';
 
@@ -39,7 +39,15 @@ export class Opener {
         opened = await this.openKept(kept.entry, offline.pathOf(kept), intent);
       if (!opened) {
         const sized = await this.sized(entry);
-        opened = await (isStreamed(entry) ? this.openStream(sized, intent) : this.openWhole(sized, options));
+        opened = await (isStreamed(entry) ? this.openStream(sized, intent) : this.openWhole(sized, options)).catch(
+          async (error: unknown) => {
+            // A newer version that does not arrive must not hide the kept one.
+            const older =
+              kept && !hasCode(error, 'cancelled') && (await this.openKept(kept.entry, offline.pathOf(kept), intent));
+            if (!older) throw error;
+            return older;
+          },
+        );
         if (recheck && intent === 'view') void freshness.recheck(opened.entry);
       }
       throwIfCancelled(signal);

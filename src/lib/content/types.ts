@@ -53,6 +53,8 @@ export interface RecentItem {
 }
 
 export interface CopyOptions {
+  /** Uses no local bytes of a file that has neither date nor ETag. */
+  fresh?: boolean;
   signal?: AbortSignal;
   /** Awaited between pieces with the bytes now in the target, so it can also hold the download back. */
   onProgress?(copiedBytes: number): void | Promise<void>;

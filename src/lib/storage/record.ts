@@ -6,7 +6,12 @@ const FORMAT_VERSION = 1;
 
 export async function readRecord<T>(keyValues: KeyValues, key: string): Promise<T | null> {
   const [value] = await keyValues.getMany([key]);
-  return value ? (JSON.parse(value) as T) : null;
+  try {
+    return value ? (JSON.parse(value) as T) : null;
+  } catch {
+    // A damaged record counts as absent: it must not keep the app from starting.
+    return null;
+  }
 }
 
 export function writeRecord(keyValues: KeyValues, key: string, value: unknown): Promise<void> {

@@ -42,7 +42,8 @@ export class Fills {
 
   /** The range must be a gap in `spans`. */
   start(spans: Span[], { start, end }: ByteRange): Fill {
-    const span: Span = { start, length: 0, end, diskBytes: 0, usedAt: this.context.cache.ledger.tick(), users: 1 };
+    const usedAt = this.context.cache.ledger.tick();
+    const span: Span = { name: `${start}-${end}`, start, length: 0, end, diskBytes: 0, usedAt, users: 1 };
     const abort = new AbortController();
     spans.splice(spanIndexAfter(spans, start), 0, span);
     this.fetched.add(span);

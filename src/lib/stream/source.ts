@@ -124,7 +124,11 @@ export class Source {
     }
     // Some servers name a version one way in listings and another way in replies, so the listing's word decides.
     if (validated.validator === undefined && contradicts(entry, sent)) {
+      // The reply is given up and asked for again, since the device may allow no second connection.
+      reply.body.close();
       if (!sameVersion(entry, await client.stat(entry.path))) throw new AppError('changed');
+      validated.validator ??= validatorOf(sent);
+      throw new AppError('interrupted');
     }
     validated.validator ??= validatorOf(sent);
     if (validated.validator !== validatorOf(sent)) throw new AppError('changed');

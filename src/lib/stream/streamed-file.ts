@@ -13,6 +13,11 @@ const UNCACHED_BYTES = 4096 * KB;
 /** Long enough to ride out a move between networks. */
 const RETRY_DELAYS_MS = [250, 1000, 1000, 2000];
 
+interface Player extends Reader {
+  /** Its own way to the device while the cache has no room, so that a paused player holds up no other. */
+  uncached?: Source;
+}
+
 /** A film or track, cached as it plays: feeds players from its spans as the bytes arrive. */
 export class StreamedFile implements OpenFile {
   readonly state = createOpenState();
@@ -45,7 +50,7 @@ export class StreamedFile implements OpenFile {
 
   async send(player: Handle, start: number, end: number, signal: AbortSignal): Promise<void> {
     await this.loaded;
-    const reader: Reader = { offset: start, end };
+    const reader: Player = { offset: start, end };
     const wake = (): void => this.wake();
     signal.addEventListener('abort', wake);
     this.planner.addReader(reader);
@@ -62,6 +67,7 @@ export class StreamedFile implements OpenFile {
       }
     } finally {
       signal.removeEventListener('abort', wake);
+      reader.uncached?.close();
       this.planner.removeReader(reader);
     }
   }
@@ -81,7 +87,7 @@ export class StreamedFile implements OpenFile {
   }
 
   /** Sends what is here, or else waits for the fetch that will bring it, or else starts that fetch. */
-  private async step(player: Handle, reader: Reader, signal: AbortSignal): Promise<void> {
+  private async step(player: Handle, reader: Player, signal: AbortSignal): Promise<void> {
     if (signal.aborted || this.expired) throw new AppError('cancelled');
     const { spans } = this.planner;
     const span = spans[spanIndexAfter(spans, reader.offset)];
@@ -122,7 +128,7 @@ export class StreamedFile implements OpenFile {
     }
   }
 
-  private sendUncached(player: Handle, reader: Reader, signal: AbortSignal): Promise<void> {
+  private sendUncached(player: Handle, reader: Player, signal: AbortSignal): Promise<void> {
     const { platform, traffic } = this.context;
     const gap = firstGap(this.planner.spans, reader.offset, Math.min(reader.end, reader.offset + UNCACHED_BYTES));
     const sink: Sink = async (body, _offset, maxBytes) => {
@@ -131,7 +137,8 @@ export class StreamedFile implements OpenFile {
       this.served(reader, bytes.length);
       return bytes.length;
     };
-    return gap.start === reader.offset ? this.source.pull(gap.start, gap.end, sink, signal) : Promise.resolve();
+    const source = (reader.uncached ??= this.context.sourceOf(this.entry, this.item));
+    return gap.start === reader.offset ? source.pull(gap.start, gap.end, sink, signal) : Promise.resolve();
   }
 
   private served(reader: Reader, bytes: number): void {

@@ -23,6 +23,7 @@ export async function download(services: Services, job: DownloadJob, attempt: At
   try {
     await files.makeFolder(`${files.dataDir}/${WORK_FOLDER}`);
     await copyLatest(services, job.entry, partial, {
+      fresh: true,
       signal: attempt.signal,
       onProgress: attempt.advance,
       async onNewer(entry) {

@@ -95,6 +95,19 @@ test('a file with neither date nor ETag is refetched online, and opens from the 
   expect((await view(world, entry)).equals(after)).toBe(true);
 });
 
+test('a server that spells its ETag another way in replies is asked once, with no reply left open', async () => {
+  const world = await start({ '/a/x.pdf': before });
+  const entry = await world.entry('/a/x.pdf');
+  world.device.clearLog();
+  world.device.set({
+    intercept: ({ method }, response) =>
+      method === 'GET' &&
+      Boolean(response.writeHead(200, { ETag: '"other"', 'Content-Length': before.length }).end(before)),
+  });
+  expect((await view(world, entry)).equals(before)).toBe(true);
+  expect(world.device.requests.map(({ method }) => method)).toEqual(['GET', 'PROPFIND', 'GET']);
+});
+
 test('a reply for other offsets than were asked is refused', async () => {
   const world = await start({ '/a/x.pdf': before });
   const entry = await world.entry('/a/x.pdf');

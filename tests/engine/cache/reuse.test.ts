@@ -1,4 +1,4 @@
-import { rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { appendFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { until } from '../../support/until';
@@ -138,16 +138,17 @@ test('C7: users of one device share no cached file, listing or recent item', asy
   expect((await view(world, members)).equals(noise(2, 1000))).toBe(true);
 });
 
-test('C8: a start removes orphans, and treats short or missing files as misses', async () => {
+test('C8: a start removes orphans, and treats short, long or missing files as misses', async () => {
   const world = await start(files);
   const entries = await world.list('/a');
   for (const entry of entries) await view(world, entry);
   const folder = join(world.platform.files.cacheDir, 'viewed');
   await world.restart({
     between() {
-      const [first, second, ...rest] = filesIn(folder).filter((file) => /\/\d+$/.test(file));
+      const [first, second, third, ...rest] = filesIn(folder).filter((file) => /\/\d+-\d+$/.test(file));
       truncateSync(first, 100);
       rmSync(second);
+      appendFileSync(third, 'damage');
       expect(rest).not.toEqual([]);
       truncateSync(
         filesIn(folder).find((file) => file.endsWith('.pdf')),
@@ -184,6 +185,35 @@ test.each([
   const [item] = world.engine.offline.state.getState().items;
   const opened = await world.engine.content.open(item.entry, { recheck: true });
   expect((await bytesOf(opened)).equals(film)).toBe(true);
+});
+
+test('C11: the kept copy opens where its newer version does not arrive', async () => {
+  const world = await start(files);
+  await keep(world, await world.entry('/a/paper.pdf'));
+  world.device.tree.put('/a/paper.pdf', photo);
+  const newer = await world.entry('/a/paper.pdf');
+  world.device.set({ cutAfterBytes: 0 });
+  expect((await view(world, newer)).equals(paper)).toBe(true);
+  world.device.set({ cutAfterBytes: null });
+  expect((await view(world, newer)).equals(photo)).toBe(true);
+});
+
+test('keeping a file with neither date nor ETag again fetches it again', async () => {
+  const world = await start(files, { device: { sendsDates: false, sendsEtags: false } });
+  const entry = await world.entry('/a/paper.pdf');
+  await keep(world, entry);
+  world.device.tree.put(entry.path, noise(9, paper.length));
+  await keep(world, entry);
+  expect((await view(world, entry)).equals(noise(9, paper.length))).toBe(true);
+});
+
+test('a kill right after a photo opened costs no second download', async () => {
+  const world = await start(files);
+  const entry = await world.entry('/a/photo.jpg');
+  await world.engine.content.open(entry);
+  await world.restart({ kill: true });
+  expect((await view(world, entry)).equals(photo)).toBe(true);
+  expect(world.device.fileBytes()).toBe(photo.length);
 });
 
 test('removing a row from the cache frees it and leaves the rest', async () => {

@@ -76,6 +76,18 @@ test('S5: a server that ignores Range gives right bytes at every offset, without
   expect(ranges(world).length).toBeLessThanOrEqual(3);
 });
 
+test('with Range ignored and the phone full, a paused player does not hold up a seek', async () => {
+  const film = noise(1, 48 * MB);
+  const world = await start({ '/v/x.mp4': film }, { device: { ignoreRange: true } });
+  const entry = await world.entry('/v/x.mp4');
+  world.simulate.setDiskFull(true);
+  const opened = await world.engine.content.open(entry);
+  let sought;
+  const seek = () => (sought ??= world.platform.sleep(500).then(() => play(opened.url, { start: 47 * MB })));
+  await play(opened.url, { onData: () => seek().then(() => 'hang up') });
+  expect((await sought).bytes.equals(film.subarray(47 * MB))).toBe(true);
+});
+
 test.each([
   ['sends shorter ranges than asked', { maxRangeBytes: 70_001 }],
   ['cuts every reply', { cutAfterBytes: 100_000 }],

@@ -55,9 +55,17 @@ export function useFilmPlayer(file: HeldFile, entry: Entry, url: string): FilmPl
       if (duration > 0) getEngine().content.savePosition(entry, position, duration);
     };
 
+    function track(currentTime: number): void {
+      if (!begun || !(player.duration > 0)) return;
+      [position, duration] = [currentTime, player.duration];
+      if (Math.abs(position - savedAt) >= SAVE_EVERY_SECONDS) save();
+    }
+
     function onStatus(status: VideoPlayer['status']): void {
       setFlowing(status === 'readyToPlay');
-      if (status === 'error') {
+      // A seek into bytes that are not here stalls before any time update tells of it.
+      if (status === 'loading') track(player.currentTime);
+      else if (status === 'error') {
         save();
         const cause = file.state.getState().problem;
         if (cause) setFatal(cause);
@@ -82,11 +90,7 @@ export function useFilmPlayer(file: HeldFile, entry: Entry, url: string): FilmPl
         position = duration;
         save();
       }),
-      player.addListener('timeUpdate', ({ currentTime }) => {
-        if (!begun || !(player.duration > 0)) return;
-        [position, duration] = [currentTime, player.duration];
-        if (Math.abs(position - savedAt) >= SAVE_EVERY_SECONDS) save();
-      }),
+      player.addListener('timeUpdate', ({ currentTime }) => track(currentTime)),
     ];
     onStatus(player.status);
     return () => {

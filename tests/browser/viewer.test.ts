@@ -1,8 +1,12 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import type { Locator, Page } from 'playwright-core';
 
 import { sampleFile } from '../../tools/preview/demo-phone';
+import { requireProgram } from '../../tools/servers/programs';
+import { SAMPLE_DIR } from '../../tools/stand-in/sample-tree';
 import { until } from '../support/until';
 import { appForEachTest } from './support/each-app';
 import { browseTo, button, openTab, playsOn, row, shown } from './support/steps';
@@ -15,6 +19,24 @@ const inTheMiddle = (range = '') => Number(/\d+/.exec(range)) > 400_000 && Numbe
 const photo = (page: Page): Locator => page.getByTestId('photo').locator('img');
 const seekFilm = (page: Page, seconds: number) =>
   page.evaluate(`document.querySelector('video').currentTime = ${seconds}`);
+
+/** With its index first, the film starts from its opening alone, whatever becomes of the rest. */
+function moveIndexFirst(): void {
+  const target = app().device.tree.diskPath(`/Videos/${FILM}`);
+  const remux = [
+    '-v',
+    'error',
+    '-y',
+    '-i',
+    join(SAMPLE_DIR, 'film.mp4'),
+    '-c',
+    'copy',
+    '-movflags',
+    'faststart',
+    target,
+  ];
+  execFileSync(requireProgram('ffmpeg'), remux);
+}
 
 /** The colour that the browser has decoded at the picture's top left. */
 function colourOf(image: Locator): Promise<string> {
@@ -134,6 +156,7 @@ test('a film resumes from Recent where it was left, and can start over', async (
 
 test('a partly cached film plays what it has offline, says why it stopped, and goes on once back online', async () => {
   const { page, device, simulate } = app();
+  moveIndexFirst();
   device.set({ maxRangeBytes: 65_536, intercept: ({ headers }) => inTheMiddle(headers.range) });
   await browseTo(page, 'Videos', FILM);
   await playsOn(page);
@@ -152,13 +175,14 @@ test('a partly cached film plays what it has offline, says why it stopped, and g
   await button(page, 'Try again')
     .click({ timeout: 2000 })
     .catch(() => undefined);
-  await playsOn(page, ({ position }) => position > 42);
+  expect((await playsOn(page)).position).toBeGreaterThanOrEqual(42);
 });
 
 test('C9: a film replaced in mid-stream reloads in its new version', async () => {
   const { page, device } = app();
   let replace = () => {};
   const replaced = new Promise<void>((resolve) => (replace = resolve));
+  moveIndexFirst();
   device.set({ maxRangeBytes: 65_536, intercept: ({ headers }) => (inTheMiddle(headers.range) ? replaced : false) });
   await browseTo(page, 'Videos', FILM);
   const { src } = await playsOn(page);

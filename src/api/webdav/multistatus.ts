@@ -1,7 +1,8 @@
-import { XmlDecoder } from '@/api/xml-encoding';
+import { DecodeUTF8 } from 'fflate';
 import { XmlReader, type XmlHandler } from '@/api/xml-reader';
 import { badXml, type Tag } from '@/api/xml-tags';
 import { AppError, hasCode } from '@/lib/errors';
+import { NO_BYTES } from '@/lib/net/bytes';
 import { decodeBody } from '@/lib/net/decode';
 import type { HttpReply } from '@/lib/net/types';
 
@@ -112,7 +113,7 @@ export async function readMultistatus(reply: HttpReply, onResource: (resource: R
   const handler = new MultistatusHandler(onResource);
   const reader = new XmlReader(handler);
   let sinceLastEntry = 0;
-  const decoder = new XmlDecoder((text) => {
+  const decoder = new DecodeUTF8((text) => {
     const { count } = handler;
     reader.push(text);
     sinceLastEntry = handler.count === count ? sinceLastEntry + text.length : 0;
@@ -120,7 +121,7 @@ export async function readMultistatus(reply: HttpReply, onResource: (resource: R
   });
   try {
     await decodeBody(reply, MAX_REPLY_BYTES, (bytes) => decoder.push(bytes));
-    decoder.end();
+    decoder.push(NO_BYTES, true);
     reader.end();
   } catch (error) {
     if (reply.status === 207 || handler.started || !hasCode(error, 'malformed')) throw error;

@@ -9,6 +9,8 @@ export interface Layout {
   framesAt: number;
   /** An index at the file's end. */
   tail: ByteRange | null;
+  /** No frame can be shown without the tail. */
+  needsTail?: true;
 }
 
 const MATROSKA = { header: 0x1a45dfa3, segment: 0x18538067, seekHead: 0x114d9b74, cues: 0x1c53bb6b };
@@ -27,7 +29,7 @@ function mp4Layout(head: Uint8Array, sizeBytes: number): Layout | null {
     const end = at + length;
     if (length < 8 || end > sizeBytes) break;
     if (boxType(head, at) === 'moov') return { framesAt: end, tail: null };
-    if (boxType(head, at) === 'mdat') return { framesAt: at, tail: { start: end, end: sizeBytes } };
+    if (boxType(head, at) === 'mdat') return { framesAt: at, tail: { start: end, end: sizeBytes }, needsTail: true };
     at = end;
   }
   return null;

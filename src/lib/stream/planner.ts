@@ -77,6 +77,14 @@ export class Planner {
     this.plan();
   }
 
+  /** An MP4 cannot start without its index, so frames wait until all of that has been asked for. */
+  indexGoesFirst(offset: number): boolean {
+    const { layout } = this;
+    if (!layout?.tail || !layout.needsTail || offset >= layout.tail.start || this.fills.pendingBytes === 0)
+      return false;
+    return !this.failing && this.openingLeft().includes(layout.tail) && this.nextGap([layout.tail]) !== null;
+  }
+
   /** Fetches from an offset that is neither here nor on its way. */
   demand(offset: number): Fill {
     this.dropStale();

@@ -94,6 +94,7 @@ export class StreamedFile implements OpenFile {
     if (span && span.start <= reader.offset) {
       return span.start + span.length > reader.offset ? this.sendSpan(player, reader, span) : this.change();
     }
+    if (this.planner.indexGoesFirst(reader.offset)) return this.change();
     const fill = this.planner.demand(reader.offset);
     let failure: unknown;
     fill.done.catch((error: unknown) => (failure = error));

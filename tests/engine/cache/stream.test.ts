@@ -32,6 +32,19 @@ test('S2: a tap on a 200 MB MP4 fetches its head and exactly its index, before t
   expect(world.device.fileBytes()).toBeLessThan(3_000_000);
 });
 
+test("an MP4's index is fetched before more frames, even while a player waits for those", async () => {
+  const world = await start({}, { device: { bytesPerSecond: 4_000_000 } });
+  const indexAt = 48 * MB;
+  world.device.tree.putSparse('/v/x.mp4', 50 * MB, [
+    [0, box('ftyp', 16)],
+    [16, box('mdat', indexAt - 16)],
+  ]);
+  await view(world, await world.entry('/v/x.mp4'), { start: 0, end: 300 * KB });
+  const inIndex = ranges(world).map((range) => Number(/\d+/.exec(range)) >= indexAt);
+  expect(inIndex.slice(1, inIndex.lastIndexOf(true))).not.toContain(false);
+  expect(inIndex.at(-1)).toBe(false);
+});
+
 test('S3: a seek in a 5 GB file asks from that very offset, also past 4 GiB', async () => {
   const world = await start();
   const size = 5_000_000_000;

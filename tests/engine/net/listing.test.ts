@@ -239,16 +239,9 @@ describe('limits', () => {
   });
 });
 
-test.each([
-  ['ISO-8859-1', (xml) => Buffer.from(xml.replace('?>', " encoding='ISO-8859-1'?>"), 'latin1'), 'é.txt'],
-  ['UTF-16LE', (xml) => Buffer.from(`\ufeff${xml}`, 'utf16le'), 'é😀.txt'],
-  ['UTF-16BE', (xml) => Buffer.from(`\ufeff${xml}`, 'utf16le').swap16(), 'é😀.txt'],
-])('a listing in %s is read, however it is split', async (_, encode, name) => {
-  for (const splits of [[1], [3], [Infinity]]) {
-    expect(namesOf(await list(encode(multistatus(SELF, resource(`/dav/A/${name}`))), '/A', { splits }))).toEqual([
-      name,
-    ]);
-  }
+test('a listing in UTF-16 is refused, not shown as empty', async () => {
+  const bytes = Buffer.from(`\ufeff${multistatus(SELF, resource('/dav/A/a.txt'))}`, 'utf16le');
+  await expect(list(bytes)).rejects.toMatchObject({ code: 'malformed' });
 });
 
 test('a response that names several resources lists each', async () => {

@@ -77,6 +77,13 @@ export class Planner {
     this.plan();
   }
 
+  /** Ends a fetch that would take longer to reach this offset than a new request. Says whether it did. */
+  cutShortOf(span: Span, offset: number): boolean {
+    const far = offset - span.start - span.length > 2 * this.link.windowBytes;
+    if (far) void this.fills.cancel((rest) => rest.end === span.end);
+    return far;
+  }
+
   /** An MP4 cannot start without its index, so frames wait until all of that has been asked for. */
   indexGoesFirst(offset: number): boolean {
     const { layout } = this;

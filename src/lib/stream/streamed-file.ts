@@ -16,6 +16,8 @@ const RETRY_DELAYS_MS = [250, 1000, 1000, 2000];
 interface Player extends Reader {
   /** Its own way to the device while the cache has no room, so that a paused player holds up no other. */
   uncached?: Source;
+  /** It has ended another's fetch, which it may do once, so that two players cannot take turns at it. */
+  cutIn?: boolean;
 }
 
 /** A film or track, cached as it plays: feeds players from its spans as the bytes arrive. */
@@ -92,7 +94,9 @@ export class StreamedFile implements OpenFile {
     const { spans } = this.planner;
     const span = spans[spanIndexAfter(spans, reader.offset)];
     if (span && span.start <= reader.offset) {
-      return span.start + span.length > reader.offset ? this.sendSpan(player, reader, span) : this.change();
+      if (span.start + span.length > reader.offset) return this.sendSpan(player, reader, span);
+      reader.cutIn ||= this.planner.cutShortOf(span, reader.offset);
+      return this.change();
     }
     if (this.planner.indexGoesFirst(reader.offset)) return this.change();
     const fill = this.planner.demand(reader.offset);

@@ -92,3 +92,14 @@ export async function playsOn(page: Page, matches: (now: Playback) => boolean = 
   await until(() => matching(({ src, position }) => src === first.src && position > first.position + 0.3));
   return first;
 }
+
+/** From a fresh install to the shares of any WebDAV server that knows the owner's login. */
+export async function addByAddress(page: Page, address: string): Promise<void> {
+  await button(page, 'Use on local network only').click();
+  await button(page, 'Add by address').click();
+  const values = { Address: address, 'User name': 'owner', Password: ACCOUNTS.owner.password };
+  for (const [name, value] of Object.entries(values))
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  await button(page, 'Connect').click();
+  await button(page.getByRole('dialog'), 'Trust and connect').click();
+}

@@ -1,4 +1,5 @@
 import { layoutOf } from '@/lib/stream/layout';
+import { Link } from '@/lib/stream/link';
 
 import { until } from '../../support/until';
 import { KB, MB, noise, play, view, worlds } from './support';
@@ -63,6 +64,22 @@ test('S3: a seek in a 5 GB file asks from that very offset, also past 4 GiB', as
     expect(headers['content-range']).toBe(`bytes ${offset}-${offset + 100 * KB - 1}/${size}`);
     expect(ranges(world)[0]).toMatch(new RegExp(`^bytes=${offset}-`));
   }
+});
+
+test('a seek far into a request that hangs gets a request of its own', async () => {
+  const film = noise(1, 32 * MB);
+  const world = await start({ '/v/x.mkv': film });
+  const opened = await world.engine.content.open(await world.entry('/v/x.mkv'));
+  const link = jest.spyOn(Link.prototype, 'pieceBytes', 'get').mockReturnValue(4 * MB);
+  const window = jest.spyOn(Link.prototype, 'windowBytes', 'get').mockReturnValue(100 * KB);
+  world.device.set({ intercept: ({ headers }) => headers.range?.startsWith(`bytes=${8 * MB}-`) });
+  const first = play(opened.url, { start: 8 * MB, end: 8 * MB + 1 });
+  await until(() => ranges(world).includes(`bytes=${8 * MB}-${12 * MB - 1}`));
+  const { bytes } = await play(opened.url, { start: 11 * MB, end: 11 * MB + KB });
+  expect(bytes.equals(film.subarray(11 * MB, 11 * MB + KB))).toBe(true);
+  opened.release();
+  await first;
+  for (const spy of [link, window]) spy.mockRestore();
 });
 
 test('S4: sizes at the edges of a request give exact bytes and no 416', async () => {

@@ -15,7 +15,8 @@ export class WholeFile implements OpenFile {
   private running: Promise<string> | null = null;
   private abort = new AbortController();
   private urgent = false;
-  private downloaded = false;
+  /** Its bytes were fetched for this view, now or by a prefetch, so they saved no data. */
+  private downloaded: boolean;
   private hurry = (): void => undefined;
   private temporaryPath: string | null = null;
 
@@ -25,6 +26,7 @@ export class WholeFile implements OpenFile {
     readonly item: Item,
   ) {
     this.source = context.sourceOf(entry, item);
+    this.downloaded = item.unviewed === true;
   }
 
   /** Resolves with the file's path once it is whole. */

@@ -28,6 +28,8 @@ export class StreamedFile implements OpenFile {
   private readonly loaded: Promise<void>;
   private waiters: (() => void)[] = [];
   private expired = false;
+  /** Prefetched bytes were fetched for this view, so they save no data. */
+  private readonly viewedBefore: boolean;
 
   constructor(
     private readonly context: Context,
@@ -35,6 +37,7 @@ export class StreamedFile implements OpenFile {
     readonly item: Item,
   ) {
     this.source = context.sourceOf(entry, item);
+    this.viewedBefore = !item.unviewed;
     this.planner = new Planner(context, entry, item, this.source, () => this.wake());
     this.loaded = context.cache.spansOf(item).then((spans) => void (this.planner.spans = spans));
   }
@@ -123,7 +126,7 @@ export class StreamedFile implements OpenFile {
         0,
       );
       this.served(reader, length);
-      if (!fills.brought(span)) this.context.onSaved(length);
+      if (this.viewedBefore && !fills.brought(span)) this.context.onSaved(length);
     } catch (error) {
       if (!isIoError(error, 'file-missing')) throw error;
       this.context.onPurged();

@@ -130,6 +130,17 @@ describe('prefetch', () => {
     expect((await play(opened.url, { start: 0, end: MB })).bytes.equals(noise(2, MB))).toBe(true);
   });
 
+  test('does not count as data saved', async () => {
+    const world = await start({ ...photos(1, MB), '/p/1.mkv': noise(1, MB) });
+    const entries = await world.list('/p');
+    await prefetch(world, entries[0]);
+    world.engine.content.prefetchOpenings(entries);
+    await until(() => diskUse(world) === 2 * MB);
+    await world.restart();
+    for (const entry of entries) await view(world, entry);
+    expect(world.engine.settings.state.getState().savedBytes).toBe(0);
+  });
+
   test('stops when the person leaves', async () => {
     const world = await start({ '/v/0.mkv': noise(0, 4 * MB), '/v/1.mkv': noise(1, 4 * MB) });
     const entries = await world.list('/v');

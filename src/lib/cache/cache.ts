@@ -110,7 +110,12 @@ export class Cache {
 
   /** Forgets a span at once, and frees its room once its file is gone. */
   dropSpan(item: Item, span: Span): Promise<void> {
-    return this.detach(item, span) ? this.inTurn(() => this.eraseSpan(item, span)) : Promise.resolve();
+    const spans = this.spanLists.get(item);
+    if (!this.detach(item, span)) return Promise.resolve();
+    return this.inTurn(async () => {
+      // Where the item was erased or counted afresh meanwhile, this span's room is no longer charged.
+      if (this.spanLists.get(item) === spans) await this.eraseSpan(item, span);
+    });
   }
 
   /** Takes the item out of the index. What is in use goes on release; the rest goes now. */
@@ -243,6 +248,7 @@ export class Cache {
   }
 
   private async erase(item: Item): Promise<void> {
+    this.spanLists.delete(item);
     await this.remove(this.pathOf(item));
     this.ledger.charge(item, -item.diskBytes, -item.heldBytes);
   }

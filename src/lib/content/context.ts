@@ -11,6 +11,9 @@ import type { Platform } from '@/platform/types';
 
 import type { OpenState } from './types';
 
+/** How often a fetch starts over because the system removed its file. A purge may come in several waves. */
+export const PURGES_SURVIVED = 16;
+
 export interface SizedEntry extends Entry {
   sizeBytes: number;
 }

@@ -3,9 +3,7 @@ import { AppError, hasCode, throwIfCancelled } from '@/lib/errors';
 import type { Sink, Source } from '@/lib/stream/source';
 import { isIoError } from '@/platform/types';
 
-import { createOpenState, type Context, type OpenFile, type SizedEntry } from './context';
-
-const PURGES_SURVIVED = 2;
+import { createOpenState, PURGES_SURVIVED, type Context, type OpenFile, type SizedEntry } from './context';
 
 /** A photo or document: one file, fetched whole and shared by all who open it. */
 export class WholeFile implements OpenFile {

@@ -1,5 +1,5 @@
 import { firstGap, spanIndexAfter, type Item, type Span } from '@/lib/cache/item';
-import { createOpenState, type Context, type OpenFile, type SizedEntry } from '@/lib/content/context';
+import { createOpenState, PURGES_SURVIVED, type Context, type OpenFile, type SizedEntry } from '@/lib/content/context';
 import { AppError, hasCode, isOutOfReach, isWithdrawn, throwIfCancelled, toAppError } from '@/lib/errors';
 import { isIoError, type Handle } from '@/platform/types';
 
@@ -157,7 +157,7 @@ export class StreamedFile implements OpenFile {
   /** Returns where another try may help. Otherwise it throws, which cuts the player off. */
   private async recover(error: unknown, failures: number): Promise<void> {
     const delay = RETRY_DELAYS_MS[failures];
-    if (isIoError(error, 'file-missing') && delay !== undefined) return;
+    if (isIoError(error, 'file-missing') && failures < PURGES_SURVIVED) return;
     if (isWithdrawn(error)) this.context.onStale(this.entry, error);
     if (this.expired || isIoError(error, 'closed')) throw error;
     const partly = hasCode(error, 'unreachable', 'interrupted') && this.item.heldBytes > 0;

@@ -95,8 +95,14 @@ describe.each([
     const { world, link, queue, files, disk } = await setUp(start);
     link.hangAt = 6 * MIB;
     const id = await queue('film.mp4', film);
+    // rclone may still hold the killed request's lock. The queue would try again after 10 s.
+    const stateNow = () => {
+      const { state, error } = world.engine.transfers.state.getState().transfers[0];
+      if (state === 'failed' && error.includes('locked')) world.engine.transfers.retry(id);
+      return state;
+    };
     for (const nextHang of [12 * MIB, 18 * MIB, Infinity]) {
-      await until(() => link.hanging);
+      await until(() => stateNow() && link.hanging);
       await world.restart({
         kill: true,
         async between() {
@@ -110,7 +116,7 @@ describe.each([
         },
       });
     }
-    await world.engine.transfers.settled(id);
+    await until(() => stateNow() === 'done');
 
     expect(files()).toEqual(['film.mp4', 'old.txt']);
     expect(hashOfFile(disk('film.mp4'))).toBe(hashOf(film));

@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { ListCell } from '@/components/layout/list-cell';
 import { useOpeningPrefetch } from '@/hooks/useOpeningPrefetch';
 import type { Entry, Place } from '@/lib/entry';
 import { markScroll, scrollMarkOf } from '@/stores/browsing';
@@ -73,6 +74,7 @@ export function EntryList(props: EntryListProps): ReactElement {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       testID="entries"
       data={rows}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/layout/list-cell';
 import { NameSheet } from '@/components/browser/name-sheet';
 import { FailureBanner } from '@/components/layout/failure-banner';
 import { ActionBar } from '@/components/layout/screen';
@@ -44,6 +45,7 @@ function Subfolders({ folder, onOpen }: { folder: Folder; onOpen(path: string): 
     return <Notice icon="folder" title="No folders inside" message="Choose this folder, or make a new one." />;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={folders}
       keyExtractor={({ path }) => path}
       renderItem={({ item }) => <FileRow kind="folder" name={item.name} onPress={() => onOpen(item.path)} />}

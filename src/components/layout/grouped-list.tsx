@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { ListCell } from '@/components/layout/list-cell';
 
 import { GroupHeading } from './list-headings';
 
@@ -22,6 +23,7 @@ export function GroupedList<Item>({ groups, keyOf, renderRow }: GroupedListProps
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={({ group, item }) => (item ? keyOf(item) : group.title)}

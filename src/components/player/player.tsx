@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ListCell } from '@/components/layout/list-cell';
 import { formatCount } from '@/components/format';
 import { leavePage, PageHeader } from '@/components/layout/page-header';
 import { Screen } from '@/components/layout/screen';
@@ -72,7 +73,13 @@ export function Player(): ReactElement {
   useEffect(() => dropTrackRequest, []);
 
   let body = (
-    <FlashList data={tracks} keyExtractor={placeKey} renderItem={renderTrack} ListHeaderComponent={QueueHead} />
+    <FlashList
+      CellRendererComponent={ListCell}
+      data={tracks}
+      keyExtractor={placeKey}
+      renderItem={renderTrack}
+      ListHeaderComponent={QueueHead}
+    />
   );
   if (request && checking) {
     body = (

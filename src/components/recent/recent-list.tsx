@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ListCell } from '@/components/layout/list-cell';
 import { EntryMenu } from '@/components/browser/entry-menu';
 import { MarkIcon } from '@/components/browser/mark-icon';
 import { Thumbnail } from '@/components/browser/thumbnail';
@@ -88,6 +89,7 @@ export function RecentList(): ReactElement {
         />
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           data={items}
           ListHeaderComponent={<TabHeading title="Recent" />}
           keyExtractor={({ entry }) => entry.path}
